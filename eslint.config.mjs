@@ -43,6 +43,11 @@ export default antfu(
     },
   },
   {
+    // Declaration merging needs interfaces.
+    files: ['**/*.d.ts'],
+    rules: { 'ts/consistent-type-definitions': 'off' },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     plugins: { 'import-x': importX },

@@ -19,3 +19,7 @@ export function createEmitter<Value = void>(): Emitter<Value> {
     getListenerCount: () => listeners.size,
   };
 }
+
+export function combineCleanups(cleanups: Unsubscribe[]): Unsubscribe {
+  return () => cleanups.forEach(cleanup => cleanup());
+}
