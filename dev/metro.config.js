@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+
+// uniwind resolves cssEntryFile from the working directory, which is the repository root.
+module.exports = withUniwindConfig(config, { cssEntryFile: './src/global.css' });
