@@ -1,13 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import type * as Env from './env';
+import type * as AndroidPlugin from './plugins/with-android-restrictions';
+import type * as Languages from './src/lib/i18n/languages';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import englishTexts from './locales/en.json';
 import { version } from './package.json';
 
 // Expo transpiles only this file, and Node 20 cannot import TypeScript.
-const { readBuildSettings }: typeof import('./env') = requireTypeScript('./env', __filename);
-const { LANGUAGES }: typeof import('./src/lib/i18n/languages') = requireTypeScript('./src/lib/i18n/languages', __filename);
-const { withAndroidRestrictions }: typeof import('./plugins/with-android-restrictions')
-  = requireTypeScript('./plugins/with-android-restrictions', __filename);
+const { readBuildSettings }: typeof Env = requireTypeScript('./env', __filename);
+const { LANGUAGES }: typeof Languages = requireTypeScript('./src/lib/i18n/languages', __filename);
+const { withAndroidRestrictions }: typeof AndroidPlugin = requireTypeScript('./plugins/with-android-restrictions', __filename);
 
 const APPLICATION_ID = 'app.divan.remote';
 
