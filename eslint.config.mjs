@@ -48,6 +48,11 @@ export default antfu(
     rules: { 'ts/consistent-type-definitions': 'off' },
   },
   {
+    // The rule assumes that a gesture builder calls its callbacks during render.
+    files: ['src/components/furniture/hold-pad.tsx'],
+    rules: { 'react-hooks/refs': 'off' },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     plugins: { 'import-x': importX },

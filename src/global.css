@@ -21,6 +21,11 @@
   --radius-button: 16px;
   --radius-card: 20px;
   --radius-sheet: 28px;
+
+  --shadow-soft: 0 2px 10px #0000000d;
+  --shadow-floating: 0 8px 24px #00000024;
+  --shadow-glow: 0 6px 22px #84cc1666;
+  --shadow-alert: 0 6px 16px #dc26264d;
 }
 
 @layer theme {

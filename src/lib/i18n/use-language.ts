@@ -1,7 +1,11 @@
 import type { Language } from './languages';
 import { useTranslation } from 'react-i18next';
-import { findSupportedLanguage } from './languages';
+import { findSupportedLanguage, isRightToLeft } from './languages';
 
 export function useLanguage(): Language {
   return findSupportedLanguage([useTranslation().i18n.language]);
+}
+
+export function useIsRightToLeft(): boolean {
+  return isRightToLeft(useLanguage());
 }

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { IconName } from './icons';
+import { View } from 'react-native';
+import { tv } from 'tailwind-variants';
+import { Icon } from './icon';
+import { useIsCompact } from './use-is-compact';
+
+const haloStyle = tv({
+  slots: { ring: 'self-center rounded-full', core: 'items-center justify-center rounded-full' },
+  variants: {
+    tone: {
+      accent: { ring: 'bg-accent/15', core: 'bg-accent' },
+      warning: { ring: 'bg-warning/8', core: 'bg-warning' },
+      error: { ring: 'bg-error/8', core: 'bg-error' },
+    },
+    size: {
+      medium: { ring: 'p-3', core: 'size-16' },
+      large: { ring: 'p-7', core: 'size-22' },
+    },
+  },
+});
+
+type Props = { icon: IconName; tone?: keyof typeof haloStyle.variants.tone; isLarge?: boolean };
+
+/** An icon inside concentric rings, as the picture of a message. */
+export function IconHalo({ icon, tone = 'accent', isLarge = false }: Props): ReactNode {
+  const size = !useIsCompact() && isLarge ? 'large' : 'medium';
+  const styles = haloStyle({ tone, size });
+
+  return (
+    <View className={styles.ring()}>
+      <View className={styles.ring()}>
+        <View className={styles.core()}>
+          <Icon name={icon} color={tone === 'accent' ? 'on-accent' : 'background'} size={size === 'large' ? 40 : 30} />
+        </View>
+      </View>
+    </View>
+  );
+}

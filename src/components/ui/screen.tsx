@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from 'tailwind-variants';
+import { BackgroundGlow } from './background-glow';
+import { IconButton } from './button';
+import { Text } from './text';
+
+/** Room between the caret and the keyboard, for the field's error message. */
+const KEYBOARD_OFFSET = 72;
+
+/** The background of a screen, and a column of readable width inside the safe area. */
+export function Screen({ hasTabBar = false, children }: PropsWithChildren<{ hasTabBar?: boolean }>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View testID="screen" className="flex-1 bg-background">
+      <BackgroundGlow />
+      <View
+        className="w-full max-w-xl flex-1 self-center"
+        style={{ paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+type HeaderProps = PropsWithChildren<{ title?: string; onBack?: () => void; action?: ReactNode }>;
+
+export function ScreenHeader({ title, onBack, action, children }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-4 py-2">
+      <View className="size-12">{onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}</View>
+      <View className="flex-1">
+        {children ?? <Text variant="cardTitle" role="heading" numberOfLines={2} className="text-center">{title}</Text>}
+      </View>
+      <View className="min-w-12">{action}</View>
+    </View>
+  );
+}
+
+type BodyProps = PropsWithChildren<{ className?: string; onScroll?: () => void }>;
+
+/** The scrolling part of a screen. It keeps the focused field above the keyboard. */
+export function ScreenBody({ className, onScroll, children }: BodyProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+      onScroll={onScroll}
+    >
+      <View className={cn('grow gap-3 px-4 pt-2 pb-4', className)}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  return <View className="gap-1 px-4 pt-2 pb-3">{children}</View>;
+}
