@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import type { MessageComponentProps } from 'react-native-flash-message';
+import type { ToastKey } from '@/stores/toast-store';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnounce } from '@/hooks/use-announce';
+import { useAppStore } from '@/hooks/use-app-store';
+import { useControllers } from '@/hooks/use-controllers';
+import { FADE_IN } from '../ui/animation';
+import { Notice } from '../ui/notice';
+
+const TOAST_DURATION_MS = 4500;
+
+const APPEARANCES = {
+  success: { icon: 'check', tone: 'solid' },
+  warning: { icon: 'hand', tone: 'warning' },
+  danger: { icon: 'alert', tone: 'error' },
+} as const;
+
+type ToastType = keyof typeof APPEARANCES;
+
+const TOAST_TYPES: Record<ToastKey, ToastType> = {
+  deletionLocalOnly: 'success',
+  deletionQueued: 'success',
+  deletionSent: 'success',
+  gatewayFound: 'success',
+  notDelivered: 'danger',
+  pinRemoved: 'success',
+  pinSaved: 'success',
+  saveFailed: 'danger',
+  stoppedLeftApp: 'warning',
+  stoppedLeftList: 'warning',
+  stoppedToListen: 'warning',
+};
+
+/** Touches pass through a toast, so it never blocks a control. */
+function Toast({ message }: MessageComponentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="pointer-events-none w-full max-w-xl self-center px-3" style={{ paddingTop: insets.top }}>
+      <Animated.View entering={FADE_IN} role="alert" className="mt-1 rounded-card shadow-floating">
+        <Notice {...APPEARANCES[message.type as ToastType]} title={message.message} body={message.description ?? ''} />
+      </Animated.View>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const { stores } = useControllers();
+  const announce = useAnnounce();
+  const flashMessageRef = useRef<FlashMessage>(null);
+  // A toast waits while it could cover emergency stop, and while the user cannot see it.
+  const isRunning = useAppStore('motion', motion => motion.activeMotion?.kind === 'run');
+  const isInBackground = useAppStore('system', system => system.isInBackground);
+  const isLocked = useAppStore('lock', lock => lock.status !== 'unlocked');
+  const toast = useAppStore('toast', state => isRunning || isInBackground || isLocked ? null : state.toast);
+
+  useEffect(() => {
+    if (!toast)
+      return;
+    const flashMessage = flashMessageRef.current;
+    const message = t(`toast.${toast.key}.title`);
+    const description = t(`toast.${toast.key}.body`);
+    flashMessage?.showMessage({ message, description, type: TOAST_TYPES[toast.key] });
+    announce(`${message}. ${description}`);
+    const timer = setTimeout(stores.toast.hide, TOAST_DURATION_MS);
+    return () => {
+      clearTimeout(timer);
+      flashMessage?.hideMessage();
+    };
+  }, [toast, t, announce, stores]);
+
+  // The library's own animation ignores the reduce-motion setting.
+  return <FlashMessage ref={flashMessageRef} position="top" animated={false} autoHide={false} MessageComponent={Toast} />;
+}
