@@ -1,0 +1,59 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import type { DeviceListSection, TabParamList } from '@/lib/routes';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConnectionNotice } from '@/components/connection/connection-notice';
+import { GatewayChip } from '@/components/connection/gateway-chip';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { useIsCompact } from '@/components/ui/use-is-compact';
+import { useAppStore } from '@/hooks/use-app-store';
+import { useControllers } from '@/hooks/use-controllers';
+import { AddDeviceSection } from './components/add-device-section';
+import { CardScrollView } from './components/card-scroll-view';
+import { EmptyState } from './components/empty-state';
+import { FurnitureSection } from './components/furniture-section';
+
+export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Devices'>): ReactNode {
+  const { t } = useTranslation();
+  const { motion, setup } = useControllers();
+  const isCompact = useIsCompact();
+  const hasGateway = useAppStore('furniture', furniture => furniture.gateway !== null);
+  const { section } = route.params;
+  const selectSection = (nextSection: DeviceListSection): void => navigation.setParams({ section: nextSection });
+
+  // A run lasts only while its emergency stop is visible.
+  useFocusEffect(useCallback(
+    () => section === 'furniture' ? () => motion.stopMotion('stoppedLeftList') : undefined,
+    [section, motion],
+  ));
+
+  return (
+    <Screen hasTabBar>
+      <CardScrollView>
+        <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1">
+          <Text variant={isCompact ? 'heading' : 'title'} role="heading" className="shrink">{t('tabs.Devices')}</Text>
+          <GatewayChip showsNickname={!isCompact} />
+        </View>
+        <SegmentedControl
+          itemRole="tab"
+          options={[{ value: 'furniture', label: t('devices.myFurniture') }, { value: 'add', label: t('devices.addDevice') }]}
+          value={section}
+          onChange={selectSection}
+        />
+        {hasGateway
+          ? (
+              <>
+                <ConnectionNotice />
+                {section === 'furniture' ? <FurnitureSection onAdd={() => selectSection('add')} /> : <AddDeviceSection />}
+              </>
+            )
+          : <EmptyState subject="gateway" textKey="devices.noGateway" onAction={setup.openWizard} />}
+      </CardScrollView>
+    </Screen>
+  );
+}
