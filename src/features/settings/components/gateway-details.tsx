@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import type { Gateway } from '@/lib/furniture/model';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NicknameField } from '@/components/furniture/nickname-field';
+import { Button } from '@/components/ui/button';
+import { InfoRow, ListGroup } from '@/components/ui/list-row';
+import { SheetHeader } from '@/components/ui/sheet-header';
+import { useIsConnected } from '@/hooks/use-availability';
+import { useControllers } from '@/hooks/use-controllers';
+import { validateNickname } from '@/lib/furniture/text-rules';
+import { useLanguage } from '@/lib/i18n/use-language';
+
+const DATE_FORMAT: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
+
+export function GatewayDetails({ gateway, onClose }: { gateway: Gateway; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { furniture } = useControllers();
+  const language = useLanguage();
+  const isConnected = useIsConnected();
+  const [nickname, setNickname] = useState(gateway.nickname);
+  const isValid = !validateNickname(nickname);
+  const lastSeenText = isConnected ? t('gateway.now') : new Date(gateway.lastSeenAt).toLocaleString(language, DATE_FORMAT);
+
+  function saveNickname(): void {
+    if (isValid && furniture.renameGateway(nickname))
+      onClose();
+  }
+
+  // The field comes first, so that it stays above the keyboard on a short screen.
+  return (
+    <>
+      <SheetHeader title={gateway.nickname} onClose={onClose} />
+      <NicknameField label={t('gateway.nickname')} value={nickname} onChangeText={setNickname} onSubmitEditing={saveNickname} />
+      <ListGroup>
+        <InfoRow title={t('gateway.id')} value={gateway.id} />
+        <InfoRow title={t('gateway.firmware')} value={gateway.firmware} />
+        <InfoRow title={t('gateway.lastSeen')} value={lastSeenText} />
+      </ListGroup>
+      <Button label={t('common.save')} isDisabled={!isValid} onPress={saveNickname} />
+    </>
+  );
+}

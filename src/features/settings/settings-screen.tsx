@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useIsCompact } from '@/components/ui/use-is-compact';
+import { version } from '../../../package.json';
+import { AppearanceGroup } from './components/appearance-group';
+import { DataGroup } from './components/data-group';
+import { GatewayCard } from './components/gateway-card';
+import { SecurityGroup } from './components/security-group';
+import { VoiceGroup } from './components/voice-group';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const tabBarHeight = useBottomTabBarHeight();
+  const isCompact = useIsCompact();
+
+  return (
+    <Screen hasTabBar>
+      <ScreenBody>
+        <View className="min-h-12 justify-center">
+          <Text variant={isCompact ? 'heading' : 'title'} role="heading">{t('tabs.Settings')}</Text>
+        </View>
+        <GatewayCard />
+        <SecurityGroup />
+        <AppearanceGroup />
+        <VoiceGroup />
+        <DataGroup />
+        <View className="pt-2" style={{ paddingBottom: tabBarHeight }}>
+          <Text variant="caption" color="muted" className="text-center">{t('settings.version', { version })}</Text>
+        </View>
+      </ScreenBody>
+    </Screen>
+  );
+}
