@@ -1,0 +1,63 @@
+import type { ScenarioName, ScenarioOverrides } from './scenarios';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+import { z } from 'zod';
+import { settingsRecord } from '@/stores/records';
+import { SCENARIO_NAMES } from './scenarios';
+
+export type LaunchOptions = { scenario?: ScenarioName; overrides?: ScenarioOverrides; isPanelHidden?: boolean };
+
+/** What a phone does by itself, and a browser does not. */
+const PREVIEW_STYLES = `
+  body { user-select: none; }
+  * { scrollbar-width: none; }
+  input { outline: none; }
+  [dir='rtl'] :is(.text-left, input) { text-align: right !important; }
+  [aria-hidden='true'].opacity-0 * { visibility: hidden !important; }
+  .pointer-events-none * { pointer-events: none !important; }
+  [data-testid^='list-pad'], [role='slider'] { touch-action: pan-y !important; }
+`;
+
+/** Reads the URL parameters, and removes `scenario` from the address so that a reload is an app restart. */
+export function consumeLaunchOptions(): LaunchOptions {
+  const url = new URL(location.href);
+  const parameters = Object.fromEntries(url.searchParams);
+  const settings = settingsRecord.schema.pick({ language: true, theme: true }).partial().parse(parameters);
+  url.searchParams.delete('scenario');
+  history.replaceState(null, '', url);
+  return {
+    scenario: z.enum(SCENARIO_NAMES).optional().parse(parameters.scenario),
+    overrides: Object.keys(settings).length > 0 ? { settings } : {},
+    isPanelHidden: parameters.panel === 'hidden',
+  };
+}
+
+/** The Escape key stands in for Android's back button. */
+function emulateBackButton(): void {
+  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => void handlers.delete(handler) };
+  };
+  document.addEventListener('keyup', ({ key, timeStamp }) => {
+    if (key === 'Escape')
+      [...handlers].reverse().some(handler => handler({ type: 'hardwareBackPress', timeStamp }));
+  });
+}
+
+export function applyBrowserCorrections(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_STYLES }));
+  emulateBackButton();
+  AccessibilityInfo.sendAccessibilityEvent = view => (view as unknown as HTMLElement).focus({ preventScroll: true });
+
+  // On a phone, an active hold keeps the list from scrolling.
+  document.addEventListener('touchmove', (event) => {
+    if (event.cancelable && document.querySelector('[aria-busy="true"]'))
+      event.preventDefault();
+  }, { passive: false });
+
+  // On a phone, a tapped button takes no focus, which would stay behind on a covered screen.
+  document.addEventListener('pointerup', () => {
+    if (document.activeElement instanceof HTMLElement && !(document.activeElement instanceof HTMLInputElement))
+      document.activeElement.blur();
+  });
+}
