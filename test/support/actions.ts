@@ -1,0 +1,62 @@
+import type { Simulation } from '../../dev/fakes/create-simulation';
+import type { LifecycleState } from '@/services/app-lifecycle';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getButton } from './queries';
+import { advanceTime, simulateEvent } from './time';
+
+const SPEECH_POLL_INTERVAL_MS = 200;
+/** Long enough for a command to reach the gateway, and for its notification to return. */
+export const RESPONSE_MS = 100;
+
+export async function pressButton(name: string | RegExp) {
+  await simulateEvent(() => fireEvent.press(getButton(name)));
+}
+
+export async function pressControl(role: 'tab' | 'radio' | 'switch' | 'checkbox', name: string) {
+  await simulateEvent(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function enterText(label: string, text: string) {
+  await simulateEvent(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function enterPin(pin: string) {
+  for (const digit of pin)
+    await pressButton(digit);
+  await pressButton('Confirm PIN');
+}
+
+export function setAppState({ lifecycle }: Simulation, state: LifecycleState) {
+  return simulateEvent(() => lifecycle.setState(state));
+}
+
+/** Leaves the app in the background for `durationMs`, and returns to it. */
+export async function suspendApp(simulation: Simulation, durationMs: number) {
+  await setAppState(simulation, 'background');
+  await advanceTime(durationMs);
+  await setAppState(simulation, 'active');
+}
+
+/** Opens Device Edit from the Device List. */
+export async function openEditor(nickname: string) {
+  await pressButton(nickname);
+  await pressButton('Edit');
+}
+
+/** Speaks into the open overlay, and waits until listening has ended and a resulting command has arrived. */
+export async function speakText({ speech }: Simulation, text: string) {
+  await advanceTime(0);
+  speech.speak(text);
+  const sessionOptions = speech.lastOptions;
+  // With spoken stop on, another session follows at once.
+  while (speech.isListening() && speech.lastOptions === sessionOptions)
+    await advanceTime(SPEECH_POLL_INTERVAL_MS);
+  await advanceTime(RESPONSE_MS);
+}
+
+/** Taps the microphone button and speaks `phrase`. */
+export async function sayPhrase(simulation: Simulation, phrase: string) {
+  await pressButton('Voice command');
+  await speakText(simulation, phrase);
+}

@@ -1,0 +1,43 @@
+import type { ReactTestInstance } from 'react-test-renderer';
+import type { Simulation } from '../../dev/fakes/create-simulation';
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { furnitureRecord, settingsRecord } from '@/stores/records';
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
+
+export function withinCard(nodeId: string) {
+  return within(screen.getByTestId(`card-${nodeId}`));
+}
+
+export function getGatewayChip() {
+  return screen.getByTestId('gateway-status');
+}
+
+/** Returns the texts that the screen reader was asked to speak. */
+export function getAnnouncements() {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
+}
+
+export function readStoredFurniture({ storage }: Simulation) {
+  return JSON.parse(storage.items.get(furnitureRecord.key) ?? 'null');
+}
+
+export function readStoredSettings({ storage }: Simulation) {
+  return JSON.parse(storage.items.get(settingsRecord.key) ?? 'null');
+}
+
+/** Returns the `direction` style that `element` inherits. */
+export function getLayoutDirection(element: ReactTestInstance | null): string | undefined {
+  return element ? StyleSheet.flatten(element.props.style)?.direction ?? getLayoutDirection(element.parent) : undefined;
+}

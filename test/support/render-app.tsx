@@ -1,0 +1,54 @@
+import type { Simulation } from '../../dev/fakes/create-simulation';
+import type { ScenarioName, ScenarioOverrides } from '../../dev/scenarios';
+import { renderAsync, screen } from '@testing-library/react-native';
+import { Uniwind } from 'uniwind';
+import { App } from '@/app';
+import { installBackButton } from './back-button';
+import { createScenario, LAUNCH_MS } from './start-controllers';
+import { registerColorTokens } from './theme-tokens';
+import { advanceTime } from './time';
+
+beforeAll(registerColorTokens);
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  installBackButton();
+});
+
+/** Renders the app's first frame, and lets no time pass. */
+export async function mountApp(simulation: Simulation) {
+  // uniwind's theme is module state, which a new process would not have.
+  Uniwind.setTheme('system');
+  await renderAsync(<App services={simulation.services} />);
+}
+
+/** Launches the app, and lets `LAUNCH_MS` pass. */
+export async function renderApp(simulation: Simulation) {
+  await mountApp(simulation);
+  await advanceTime(LAUNCH_MS);
+  return simulation;
+}
+
+export function renderScenario(name: ScenarioName, overrides?: ScenarioOverrides) {
+  return renderApp(createScenario(name, overrides));
+}
+
+export async function closeApp() {
+  await screen.unmountAsync();
+  await advanceTime(LAUNCH_MS);
+}
+
+export async function restartApp(simulation: Simulation) {
+  await closeApp();
+  await renderApp(simulation);
+}
+
+/** Ends the app as a killed process: no `stop` is written, and nothing more is stored. */
+export async function crashApp({ link, storage }: Simulation) {
+  const storedItems = new Map(storage.items);
+  const sentFrameCount = link.sentFrames.length;
+  void link.disconnect();
+  await screen.unmountAsync();
+  storage.items = storedItems;
+  link.sentFrames.splice(sentFrameCount);
+}
