@@ -28,14 +28,18 @@ export class FakeConnection implements GatewayClient {
     this.busyUntilMs = performance.now() + queueDelayMs + roundTripMs;
 
     return new Promise((resolve, reject) => {
+      const acknowledgeWrite = (): void => {
+        this.pendingRejections.delete(reject);
+        resolve();
+      };
       this.pendingRejections.add(reject);
       this.schedule(queueDelayMs + roundTripMs / 2, () => {
         if (!this.gateway.isResponsive)
           return;
-        this.schedule(roundTripMs / 2, () => {
-          this.pendingRejections.delete(reject);
-          resolve();
-        });
+        if (this.gateway.lostAcknowledgementCount > 0)
+          this.gateway.lostAcknowledgementCount -= 1;
+        else
+          this.schedule(roundTripMs / 2, acknowledgeWrite);
         this.gateway.execute(JSON.parse(frame));
       });
     });

@@ -42,6 +42,10 @@ export class FakeGateway {
   reportsIdle = true;
   /** This many `stop` commands are acknowledged without effect. */
   ignoredStopCount = 0;
+  /** This many commands are executed without an acknowledgement. */
+  lostAcknowledgementCount = 0;
+  /** Delays every notification, so that it can arrive after a later command. */
+  notificationDelayMs = 0;
   client: GatewayClient | null = null;
   /** Online state by node ID. */
   nodes = new Map<string, boolean>();
@@ -79,7 +83,7 @@ export class FakeGateway {
   }
 
   emitFrame(text: string, delayMs = 0): void {
-    this.client?.receiveFrame(text, delayMs);
+    this.client?.receiveFrame(text, delayMs + this.notificationDelayMs);
   }
 
   getMovingNodeIds(): string[] {

@@ -15,9 +15,13 @@ export type SentFrame = { timeMs: number; text: string };
 /** One phone's radio. Public fields are fault switches and observations. */
 export class FakeLink implements GatewayLink {
   roundTripMs = 30;
+  /** Returns the time that is added to `roundTripMs` for one write or notification. */
+  getJitterMs = (): number => 0;
   scanErrorCode: LinkErrorCode | null = null;
   /** This many `connect` calls fail, as with Android's GATT error 133. */
   failingConnectCount = 0;
+  /** This many writes are rejected at once, and never reach the gateway. */
+  failingWriteCount = 0;
   /** While `true`, `connect` settles only when it is cancelled. */
   isConnectHanging = false;
   activeScanCount = 0;
@@ -26,6 +30,8 @@ export class FakeLink implements GatewayLink {
   overlappingConnectCount = 0;
   /** Every write that the app attempted. */
   readonly sentFrames: SentFrame[] = [];
+  /** Emits each attempted write from within `send`. */
+  readonly writes = createEmitter<string>();
   readonly frames = createEmitter<string>();
   readonly disconnects = createEmitter();
   readonly onFrame = this.frames.subscribe;
@@ -86,6 +92,11 @@ export class FakeLink implements GatewayLink {
 
   send(frame: string): Promise<void> {
     this.sentFrames.push({ timeMs: performance.now(), text: frame });
+    this.writes.emit(frame);
+    if (this.failingWriteCount > 0) {
+      this.failingWriteCount -= 1;
+      return Promise.reject(new LinkError('failed', `Write failed: frame=${frame}`));
+    }
     return this.connection?.write(frame) ?? Promise.reject(new LinkError('notConnected', 'Write without a connection'));
   }
 
@@ -114,7 +125,7 @@ export class FakeLink implements GatewayLink {
     if (!gateway.grantsMtu)
       return 'mtuTooSmall';
     this.connection = new FakeConnection(gateway, {
-      getRoundTripMs: () => this.roundTripMs,
+      getRoundTripMs: () => this.roundTripMs + this.getJitterMs(),
       onFrame: this.frames.emit,
       onLinkLoss: () => this.handleLinkLoss(),
     });

@@ -2,8 +2,6 @@ import type { Timer } from '@/lib/time';
 import type { SpeechEvent, SpeechOptions, SpeechRecognizer, SpeechSession } from '@/services/speech-recognizer';
 
 export const WORD_INTERVAL_MS = 150;
-/** Time from `stop` to the final result. */
-const FINALIZATION_MS = 50;
 /** Without `stop`, the recognizer finalizes after this much silence, as iOS does by default. */
 const DEFAULT_SILENCE_MS = 3000;
 
@@ -12,6 +10,8 @@ type Session = { listener: (event: SpeechEvent) => void; transcript: string; tim
 export class FakeSpeech implements SpeechRecognizer {
   /** While `false`, `stop` yields no event. */
   finalizesOnStop = true;
+  /** Time from the end of listening to the final result. */
+  finalizationMs = 50;
   lastOptions: SpeechOptions | null = null;
   private session: Session | null = null;
 
@@ -31,7 +31,7 @@ export class FakeSpeech implements SpeechRecognizer {
           return;
         this.clearTimers();
         if (this.finalizesOnStop)
-          this.schedule(FINALIZATION_MS, () => this.finalize());
+          this.schedule(this.finalizationMs, () => this.finalize());
       },
       abort: () => {
         if (this.session === session)
@@ -50,7 +50,7 @@ export class FakeSpeech implements SpeechRecognizer {
     }));
     const lastWordDelayMs = (words.length - 1) * WORD_INTERVAL_MS;
     this.schedule(lastWordDelayMs + WORD_INTERVAL_MS, () => this.emit({ type: 'volume', level: 0 }));
-    this.schedule(lastWordDelayMs + DEFAULT_SILENCE_MS + FINALIZATION_MS, () => this.finalize());
+    this.schedule(lastWordDelayMs + DEFAULT_SILENCE_MS + this.finalizationMs, () => this.finalize());
   }
 
   /** Delivers one event to the open session, if there is one. */
