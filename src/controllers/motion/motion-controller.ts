@@ -72,9 +72,13 @@ export function createMotionController(
   function beginMotion(motion: Motion, command: Command, limitMs: number): void {
     pendingStops.enqueueUnacknowledged();
     endMotion();
-    queue.enqueue(command);
     limitTimer = setTimeout(endMotion, limitMs);
+    // A `move` is written before any rendering, and a `run` only once its emergency stop exists.
+    if (motion.kind === 'hold')
+      queue.enqueue(command);
     stores.motion.setState({ activeMotion: motion });
+    if (motion.kind === 'run')
+      queue.enqueue(command);
     pendingStops.supersede(motion.nodeId);
     keepAwake.activate(KEEP_AWAKE_TAG);
   }

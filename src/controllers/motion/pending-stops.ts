@@ -124,7 +124,8 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
 
   return {
     start() {
-      loadOpenRuns(stores).forEach(run => add({ ...run, hasFailed: true }));
+      // Like `idle`, an expired record hides the notice but does not replace the stop.
+      loadOpenRuns(stores).forEach(({ isExpired, ...run }) => add({ ...run, hasFailed: true, isIdleReported: isExpired }));
       return combineCleanups([
         queue.onWriteSettled(handleWriteResult),
         connection.onEvent(handleEvent),
