@@ -98,7 +98,7 @@ export function createControllers(services: Services): Controllers {
       setup.start(),
       lock.start(),
       services.lifecycle.onChange(handleLifecycleChange),
-      scan.stopScan,
+      scan.start(),
       voice.closeOverlay,
     ];
     void dataDeletion.sendQueuedRequests();

@@ -6,10 +6,12 @@ import type { ScanState } from '@/stores/connection-state';
 import { shallow } from 'zustand/shallow';
 import { getSignalLevel } from '@/lib/gateway/signal-level';
 import { createDeadline } from '@/lib/time';
+import { combineCleanups } from '@/services/emitter';
 
 const SCAN_DURATION_MS = 15_000;
 
 export type ScanController = {
+  start: () => Unsubscribe;
   /** Starts a new scan with an empty list. */
   startScan: () => void;
   stopScan: () => void;
@@ -19,10 +21,14 @@ export function createScanController({ services: { link }, stores }: ControllerC
   let unsubscribeFromScan: Unsubscribe | undefined;
   let timer: Timer | undefined;
 
-  function endScan(status: ScanState['status']): void {
+  function suspendScan(): void {
     clearTimeout(timer);
     unsubscribeFromScan?.();
     unsubscribeFromScan = undefined;
+  }
+
+  function endScan(status: ScanState['status']): void {
+    suspendScan();
     stores.scan.setState({ status });
   }
 
@@ -49,5 +55,20 @@ export function createScanController({ services: { link }, stores }: ControllerC
     unsubscribeFromScan = link.scan(handleAdvertisement, ({ code }) => endScan(code === 'locationServicesOff' ? code : 'failed'));
   }
 
-  return { startScan, stopScan };
+  function start(): Unsubscribe {
+    return combineCleanups([
+      stores.system.subscribe(({ isInBackground }, previousSystem) => {
+        if (isInBackground === previousSystem.isInBackground || stores.scan.getState().status !== 'scanning')
+          return;
+        // Android pauses timers in the background, so the scan would run without end.
+        if (isInBackground)
+          suspendScan();
+        else
+          startScan();
+      }),
+      stopScan,
+    ]);
+  }
+
+  return { start, startScan, stopScan };
 }
