@@ -41,7 +41,7 @@ export function createDiscoveryController(
       stores.nodeStatus.setState({ offlineNodeIds: new Set([...offlineNodeIds, nodeId]) });
   }
 
-  /** A frame holds about five nodes, so successive lists are merged. */
+  /** A frame holds about five nodes, so successive lists are merged. Saved nodes are removed. */
   function mergeFoundNodes(reportedIds: string[]): void {
     const { status, nodeIds, isLimitExceeded } = stores.discovery.getState();
     if (status === 'idle')
@@ -76,6 +76,7 @@ export function createDiscoveryController(
         if (status === 'connected')
           stores.nodeStatus.setState(stores.nodeStatus.getInitialState());
       }),
+      stores.furniture.subscribe(() => mergeFoundNodes([])),
       stopDiscovery,
     ]),
     startDiscovery() {
