@@ -39,6 +39,7 @@ export function createConnectionController(
   const events = createEmitter<GatewayEvent>();
   let target: GatewayIdentity | null = null;
   let isHandshaking = false;
+  let windowDeadline: Deadline = 0;
   let writeFailureCount = 0;
   let currentTask: Promise<unknown> = Promise.resolve();
   let taskAbortController = new AbortController();
@@ -86,7 +87,7 @@ export function createConnectionController(
     return result;
   }
 
-  async function connectUntil(deadline: Deadline, gateway: GatewayIdentity, signal: AbortSignal): Promise<void> {
+  async function connectWithRetries(gateway: GatewayIdentity, signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
       const nextAttemptDeadline = createDeadline(RECONNECT_INTERVAL_MS);
       const result = await connect(gateway.bleDeviceId, gateway.id, signal);
@@ -96,10 +97,10 @@ export function createConnectionController(
 
       const isTransient = TRANSIENT_FAILURES.includes(result.failure);
       if (isTransient) {
-        publishState({ status: 'reconnecting', deadline });
+        publishState({ status: 'reconnecting', deadline: windowDeadline });
         await waitForResult(getRemainingMs(nextAttemptDeadline), signal);
       }
-      if (!signal.aborted && (!isTransient || getRemainingMs(deadline) === 0))
+      if (!signal.aborted && (!isTransient || getRemainingMs(windowDeadline) === 0))
         return publishState({ status: 'failed', failure: result.failure });
     }
   }
@@ -113,9 +114,9 @@ export function createConnectionController(
   /** Closes the link, and opens a new reconnect window if the link is needed. */
   function restartLink(status: 'connecting' | 'reconnecting' = 'connecting'): void {
     const gateway = isLinkNeeded() ? target : null;
-    const deadline = createDeadline(RECONNECT_WINDOW_MS);
-    void replaceTask(gateway ? signal => connectUntil(deadline, gateway, signal) : undefined);
-    publishState(gateway ? { status, deadline } : { status: 'disconnected' });
+    windowDeadline = createDeadline(RECONNECT_WINDOW_MS);
+    void replaceTask(gateway ? signal => connectWithRetries(gateway, signal) : undefined);
+    publishState(gateway ? { status, deadline: windowDeadline } : { status: 'disconnected' });
   }
 
   function reconcileLink(): void {
@@ -130,8 +131,17 @@ export function createConnectionController(
   }
 
   function retryConnection(): void {
-    if (target && getStatus() !== 'connected' && !isHandshaking)
+    const status = getStatus();
+    if (!target || status === 'connected')
+      return;
+    if (isHandshaking && (status === 'connecting' || status === 'reconnecting')) {
+      // The handshake continues, because the system's pairing dialog may be what took the app out of the foreground.
+      windowDeadline = createDeadline(RECONNECT_WINDOW_MS);
+      publishState({ status, deadline: windowDeadline });
+    }
+    else {
       restartLink();
+    }
   }
 
   async function pairGateway(bleDeviceId: string, expectedGatewayId: string | null): Promise<AttemptResult | null> {
