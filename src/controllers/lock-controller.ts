@@ -4,7 +4,7 @@ import type { LifecycleState } from '@/services/app-lifecycle';
 import type { Unsubscribe } from '@/services/emitter';
 import type { PinRecord } from '@/stores/records';
 import { parseJson } from '@/lib/parse-json';
-import { createDeadline } from '@/lib/time';
+import { createDeadline, getRemainingMs } from '@/lib/time';
 import { removePinRecord } from '@/stores/erase-records';
 import { FORMAT_VERSION, pinRecord } from '@/stores/records';
 
@@ -61,6 +61,14 @@ export function createLockController({ services: { crypto, secureStorage }, stor
     }, durationMs);
   }
 
+  /** Continues a stored lockout by the wall clock, which may shorten it but never extend it. */
+  async function resumeLockout(): Promise<void> {
+    const { lockoutDeadline } = stores.lock.getState();
+    const maxDurationMs = lockoutDeadline === null ? LOCKOUT_MS : getRemainingMs(lockoutDeadline);
+    if (record?.lockedUntil)
+      await startLockout(Math.max(0, Math.min(Date.parse(record.lockedUntil) - Date.now(), maxDurationMs)));
+  }
+
   async function loadRecord(): Promise<void> {
     // The iOS keychain survives an uninstall, so a record counts only while the setting is on.
     if (!stores.settings.getState().pinEnabled)
@@ -68,8 +76,7 @@ export function createLockController({ services: { crypto, secureStorage }, stor
     const text = await secureStorage.getItem(pinRecord.key).catch(() => null);
     record = text === null ? null : parseJson(text, pinRecord.schema);
     stores.lock.setState({ status: record ? 'locked' : 'unreadable' });
-    if (record?.lockedUntil)
-      await startLockout(Math.max(0, Math.min(Date.parse(record.lockedUntil) - Date.now(), LOCKOUT_MS)));
+    await resumeLockout();
   }
 
   async function checkPin(pin: string, { pinHash, pinSalt, failedAttempts }: PinRecord): Promise<PinResult> {
@@ -112,7 +119,8 @@ export function createLockController({ services: { crypto, secureStorage }, stor
     catch {
       return stores.toast.reportSave(false);
     }
-    return savePinEnabled(true);
+    // A changed PIN is in effect from here on, so no further write may report it as failed.
+    return stores.settings.getState().pinEnabled || savePinEnabled(true);
   }
 
   function disablePin(): boolean {
@@ -135,6 +143,7 @@ export function createLockController({ services: { crypto, secureStorage }, stor
     backgroundEnteredAt = null;
     if (record && stores.settings.getState().pinEnabled && (elapsedMs >= BACKGROUND_LOCK_DELAY_MS || elapsedMs < 0))
       stores.lock.setState({ status: 'locked' });
+    void resumeLockout();
   }
 
   function start(): Unsubscribe {
