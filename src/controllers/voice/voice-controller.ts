@@ -5,7 +5,7 @@ import type { ListeningOutcome } from './listen-for-phrase';
 import type { PermissionStatus } from '@/services/permissions';
 import type { OverlayPhase } from '@/stores/voice-state';
 import { createDeadline } from '@/lib/time';
-import { createPhraseIndex, findPhraseMatch } from '@/lib/voice/phrase-index';
+import { findPhraseMatch, getPhraseIndex } from '@/lib/voice/phrase-index';
 import { getSpeechLanguage } from '@/stores/language-selectors';
 import { listenForPhrase, LISTENING_LIMIT_MS } from './listen-for-phrase';
 
@@ -46,7 +46,7 @@ export function createVoiceController(
   }
 
   function runPhrase(transcript: string): void {
-    const match = findPhraseMatch(createPhraseIndex(stores.furniture.getState().nodes, getSpeechLanguage(stores)), transcript);
+    const match = findPhraseMatch(getPhraseIndex(stores.furniture.getState().nodes, getSpeechLanguage(stores)), transcript);
     if (match.result !== 'match')
       return showPhase({ name: 'notRecognized', cause: match.result });
     if (stores.connection.getState().status !== 'connected')
@@ -74,7 +74,7 @@ export function createVoiceController(
   function startListening(request: VoiceRequest): void {
     // Dictation gets no hints, which would bias it toward the phrases that are already taken.
     const nodes = request.purpose === 'command' ? stores.furniture.getState().nodes : [];
-    const index = createPhraseIndex(nodes, getSpeechLanguage(stores));
+    const index = getPhraseIndex(nodes, getSpeechLanguage(stores));
     if (request.purpose === 'command' && index.entries.length === 0)
       return showPhase({ name: 'noPhrases' });
 

@@ -11,6 +11,7 @@ const SEPARATORS = /[^\p{L}\p{Nd}]+/gu;
 
 /** Spelling variants that Unicode decomposition keeps apart. */
 const LETTER_REPLACEMENTS: Record<string, string> = { ı: 'i', ß: 'ss', œ: 'oe', ة: 'ه', ى: 'ي', ٱ: 'ا' };
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 function foldText(text: string): string {
   return text
@@ -20,7 +21,7 @@ function foldText(text: string): string {
     // Cyrillic й is a letter of its own, not an accented и.
     .replaceAll(DECOMPOSED_SHORT_I, 'й')
     .replace(IGNORED_CHARACTERS, '')
-    .replace(/\p{L}/gu, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(EASTERN_DIGITS, digit => String(digit.charCodeAt(0) % 16))
     .replace(SEPARATORS, ' ')
     .trim();

@@ -23,6 +23,16 @@ export function createPhraseIndex(nodes: FurnitureNode[], language: Language): P
   return { language, entries: listPhrases(nodes).map(phrase => ({ ...phrase, key: normalizePhrase(phrase.text, language) })) };
 }
 
+const indexCache = new WeakMap<FurnitureNode[], PhraseIndex>();
+
+/** Returns the index of `nodes`, which is built once per array and language. */
+export function getPhraseIndex(nodes: FurnitureNode[], language: Language): PhraseIndex {
+  const cachedIndex = indexCache.get(nodes);
+  const index = cachedIndex?.language === language ? cachedIndex : createPhraseIndex(nodes, language);
+  indexCache.set(nodes, index);
+  return index;
+}
+
 export function findPhraseMatch({ language, entries }: PhraseIndex, transcript: string): PhraseMatch {
   const key = normalizePhrase(transcript, language);
   if (key === '')
