@@ -46,6 +46,7 @@
       --color-accent-tint: #f0fbdd;
       --color-success: #047857;
       --color-warning: #b45309;
+      --color-warning-fill: #fbbf24;
       --color-warning-tint: #fef6e4;
       --color-error: #b91c1c;
       --color-error-tint: #fdecec;
@@ -69,6 +70,7 @@
       --color-accent-tint: #202a14;
       --color-success: #34d399;
       --color-warning: #fbbf24;
+      --color-warning-fill: #fbbf24;
       --color-warning-tint: #2e2410;
       --color-error: #f87171;
       --color-error-tint: #321717;

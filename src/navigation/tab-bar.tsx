@@ -1,13 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
+import { useThemeColors } from '@/components/ui/theme-colors';
 import { useControllers } from '@/hooks/use-controllers';
 
 const TABS = [{ name: 'Devices', icon: 'sofa' }, { name: 'Settings', icon: 'settings' }] as const;
@@ -17,6 +19,7 @@ const MIN_BOTTOM_MARGIN = 12;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { voice } = useControllers();
+  const { background } = useThemeColors();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function startVoiceCommand(): void {
@@ -27,41 +30,46 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      className="absolute bottom-0 w-full max-w-xl flex-row items-center gap-3 self-center px-4"
+      className="absolute inset-x-0 bottom-0"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      <View className="flex-1 rounded-full border border-border bg-card p-1 shadow-floating">
-        <View role="tablist" className="flex-row">
-          <SlidingIndicator selectedIndex={state.index} itemCount={TABS.length} className="rounded-full bg-accent-tint" />
-          {TABS.map(({ name, icon }, index) => {
-            const color = index === state.index ? 'accent-text' : 'muted';
-            return (
-              <Pressable
-                key={name}
-                role="tab"
-                aria-selected={index === state.index}
-                className="min-h-14 flex-1 items-center justify-center p-1 active:opacity-60"
-                onPress={() => navigation.navigate(name)}
-              >
-                <Icon name={icon} color={color} size={22} />
-                <Text variant="caption" weight="semibold" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                  {t(`tabs.${name}`)}
-                </Text>
-              </Pressable>
-            );
-          })}
-        </View>
+      <View className="pointer-events-none absolute inset-x-0 -top-3 bottom-0">
+        <LinearGradient colors={[`${background}00`, background]} locations={[0, 0.45]} style={StyleSheet.absoluteFill} />
       </View>
-      {TABS[state.index]?.name === 'Devices' && (
-        <SpringPressable
-          aria-label={t('voice.command')}
-          className="size-16.5 items-center justify-center rounded-full bg-accent shadow-glow"
-          onPress={startVoiceCommand}
-        >
-          <Icon name="microphone" color="on-accent" size={28} />
-        </SpringPressable>
-      )}
+      <View className="w-full max-w-xl flex-row items-center gap-3 self-center px-4">
+        <View className="flex-1 rounded-full border border-border bg-card p-1 shadow-floating">
+          <View role="tablist" className="flex-row">
+            <SlidingIndicator selectedIndex={state.index} itemCount={TABS.length} className="rounded-full bg-accent-tint" />
+            {TABS.map(({ name, icon }, index) => {
+              const color = index === state.index ? 'accent-text' : 'muted';
+              return (
+                <Pressable
+                  key={name}
+                  role="tab"
+                  aria-selected={index === state.index}
+                  className="min-h-14 flex-1 items-center justify-center p-1 active:opacity-60"
+                  onPress={() => navigation.navigate(name)}
+                >
+                  <Icon name={icon} color={color} size={22} />
+                  <Text variant="caption" weight="semibold" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                    {t(`tabs.${name}`)}
+                  </Text>
+                </Pressable>
+              );
+            })}
+          </View>
+        </View>
+        {TABS[state.index]?.name === 'Devices' && (
+          <SpringPressable
+            aria-label={t('voice.command')}
+            className="size-16.5 items-center justify-center rounded-full bg-accent shadow-glow"
+            onPress={startVoiceCommand}
+          >
+            <Icon name="microphone" color="on-accent" size={28} />
+          </SpringPressable>
+        )}
+      </View>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { BluetoothNotice } from '../permissions/bluetooth-notice';
 import { Message } from '../ui/message';
 import { ScreenBody, ScreenFooter } from '../ui/screen';
 import { GatewayRow } from './gateway-row';
+import { PlaceholderRows } from './placeholder-rows';
 import { Radar } from './radar';
 import { ScanFailure } from './scan-failure';
 import { SearchProgress } from './search-progress';
@@ -65,6 +66,7 @@ export function GatewayScan({ onSelect, exitAction }: Props): ReactNode {
           title={t(`${textKey}.title`)}
           body={t(`${textKey}.body`)}
         >
+          {gateways.length === 0 && <PlaceholderRows />}
           {gateways.map(gateway => (
             <GatewayRow
               key={gateway.bleDeviceId}

@@ -12,7 +12,7 @@ import { useIsCompact } from '../ui/use-is-compact';
 const TURN_DURATION_MS = 3500;
 const RING_RADII = [50, 35, 21];
 /** The golden angle keeps any number of markers apart. */
-const MARKER_STEP_RADIANS = 2.4;
+const MARKER_STEP_RADIANS = -2.4;
 const FIRST_MARKER_RADIANS = -0.8;
 
 /** `distance` runs from 0 at the center to 1 at the rim. */

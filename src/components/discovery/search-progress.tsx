@@ -13,8 +13,18 @@ export function SearchProgress({ isSearching, deadline, onSearchAgain }: Props):
   const { t } = useTranslation();
   const seconds = useRemainingSeconds(deadline);
 
-  if (!isSearching)
-    return <Button variant="link" size="small" icon="retry" label={t('scan.searchAgain')} onPress={onSearchAgain} />;
+  if (!isSearching) {
+    return (
+      <Button
+        variant="secondary"
+        size="small"
+        icon="retry"
+        className="self-center px-6"
+        label={t('scan.searchAgain')}
+        onPress={onSearchAgain}
+      />
+    );
+  }
   return (
     <View className="min-h-12 justify-center">
       <Text color="muted" className="text-center tabular-nums">{t('scan.progress', { seconds })}</Text>

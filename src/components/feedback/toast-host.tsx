@@ -3,7 +3,7 @@ import type { MessageComponentProps } from 'react-native-flash-message';
 import type { ToastKey } from '@/stores/toast-store';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,15 +37,22 @@ const TOAST_TYPES: Record<ToastKey, ToastType> = {
   stoppedToListen: 'warning',
 };
 
-/** Touches pass through a toast, so it never blocks a control. */
+/** A tap dismisses the toast. It must not pass through, because a hold pad can be behind it. */
 function Toast({ message }: MessageComponentProps): ReactNode {
+  const { stores } = useControllers();
   const insets = useSafeAreaInsets();
   return (
-    <View className="pointer-events-none w-full max-w-xl self-center px-3" style={{ paddingTop: insets.top }}>
-      <Animated.View entering={FADE_IN} role="alert" className="mt-1 rounded-card shadow-floating">
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      className="w-full max-w-xl self-center px-3"
+      style={{ paddingTop: insets.top }}
+      onPress={stores.toast.hide}
+    >
+      <Animated.View entering={FADE_IN} role="alert" className="mt-1 rounded-[21px] border border-track shadow-floating">
         <Notice {...APPEARANCES[message.type as ToastType]} title={message.message} body={message.description ?? ''} />
       </Animated.View>
-    </View>
+    </Pressable>
   );
 }
 

@@ -16,7 +16,7 @@ const illustrationStyle = tv({
   },
   variants: {
     isCompact: { true: { disc: 'size-28', subject: 'w-32', badge: '-inset-e-2 size-10' } },
-    isFailure: { true: { disc: 'bg-translucent', badge: 'bg-warning' } },
+    isFailure: { true: { disc: 'bg-card/80', badge: 'bg-warning-fill' } },
   },
 });
 
@@ -33,7 +33,7 @@ export function StateIllustration({ subject, badgeIcon, isFailure = false }: Pro
         ? <GatewayIllustration isGray={isFailure} className={styles.subject()} />
         : <FurnitureIllustration furnitureType={subject} isGray={isFailure} className={styles.subject()} />}
       <View className={styles.badge()}>
-        <Icon name={badgeIcon} color={isFailure ? 'background' : 'on-accent'} size={isCompact ? 16 : 22} />
+        <Icon name={badgeIcon} color="on-accent" size={isCompact ? 16 : 22} />
       </View>
     </View>
   );

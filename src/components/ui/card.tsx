@@ -11,7 +11,7 @@ const cardStyle = tv({
     variant: {
       plain: 'border-border shadow-soft',
       highlighted: 'border-accent-strong shadow-soft',
-      dashed: 'border-dashed border-track',
+      dashed: 'border-dashed border-muted/45',
     },
   },
 });

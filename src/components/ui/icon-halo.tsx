@@ -10,8 +10,8 @@ const haloStyle = tv({
   variants: {
     tone: {
       accent: { ring: 'bg-accent/15', core: 'bg-accent' },
-      warning: { ring: 'bg-warning/8', core: 'bg-warning' },
-      error: { ring: 'bg-error/8', core: 'bg-error' },
+      warning: { ring: 'bg-warning-fill/15', core: 'bg-warning-fill' },
+      error: { ring: 'bg-emergency/12', core: 'bg-emergency' },
     },
     size: {
       medium: { ring: 'p-3', core: 'size-16' },
@@ -31,7 +31,7 @@ export function IconHalo({ icon, tone = 'accent', isLarge = false }: Props): Rea
     <View className={styles.ring()}>
       <View className={styles.ring()}>
         <View className={styles.core()}>
-          <Icon name={icon} color={tone === 'accent' ? 'on-accent' : 'background'} size={size === 'large' ? 40 : 30} />
+          <Icon name={icon} color={tone === 'error' ? 'on-emergency' : 'on-accent'} size={size === 'large' ? 40 : 30} />
         </View>
       </View>
     </View>

@@ -100,5 +100,5 @@ export function Sheet(props: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [surface, countSheet]);
 
-  return surface.isMounted && <Portal><SheetSurface key={surface.key} {...props} /></Portal>;
+  return surface.isMounted && <Portal key={surface.key}><SheetSurface {...props} /></Portal>;
 }

@@ -1,16 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
 import { useAppStore } from '@/hooks/use-app-store';
+import { AppLogo } from './components/app-logo';
 import { LockScreen } from './lock-screen';
 
 /** The system shows an app's last frame in the task switcher and on return, so that frame must not hold content. */
 function PrivacyCover(): ReactNode {
   return (
     <Screen>
-      <View className="flex-1 items-center justify-center"><IconTile icon="sofa" tone="solid" size="large" /></View>
+      <View className="flex-1 items-center justify-center"><AppLogo /></View>
     </Screen>
   );
 }

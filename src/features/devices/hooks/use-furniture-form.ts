@@ -44,7 +44,7 @@ export function useFurnitureForm(node: NewNode): FurnitureFormState {
   // Errors are derived on each render, because they also depend on the speech language, which dictation can change.
   const phraseErrors = {
     forward: validatePhrase(values, 'forward', phraseIndex),
-    backward: validatePhrase(values, 'backward', phraseIndex),
+    backward: validatePhrase({ ...values, nickname: values.nickname.trim() || node.nickname }, 'backward', phraseIndex),
   };
 
   function setFurnitureType(furnitureType: FurnitureType): void {

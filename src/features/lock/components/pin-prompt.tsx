@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useIsCompact } from '@/components/ui/use-is-compact';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '@/controllers/lock-controller';
+import { AppLogo } from './app-logo';
 import { PinKeypad } from './pin-keypad';
 
 const dotStyle = tv({
@@ -36,7 +37,7 @@ export function PinPrompt({ step, error, isDisabled = false, onSubmit }: Props):
 
   return (
     <View className={`grow items-center justify-center ${isCompact ? 'gap-3' : 'gap-5'}`}>
-      {!isCompact && <IconTile icon={step === 'unlock' ? 'sofa' : 'lock'} tone="solid" size="large" />}
+      {!isCompact && (step === 'unlock' ? <AppLogo /> : <IconTile icon="lock" tone="solid" size="large" />)}
       <View className="gap-1.5 self-stretch">
         <Text variant={isCompact ? 'subheading' : 'heading'} role="heading" className="text-center">
           {t(`lock.steps.${step}.title`)}

@@ -32,9 +32,7 @@ export function GatewayCard(): ReactNode {
         </View>
         <View className="flex-1">
           <Text variant="cardTitle">{gateway?.nickname ?? t('connection.status.none')}</Text>
-          <View className="flex-row flex-wrap gap-x-2.5">
-            {facts.map(fact => <Text key={fact} variant="caption" color="muted" className="shrink">{fact}</Text>)}
-          </View>
+          <Text variant="caption" color="muted">{facts.join(' · ')}</Text>
         </View>
         <Icon name="chevron" />
       </Pressable>

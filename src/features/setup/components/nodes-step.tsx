@@ -51,7 +51,7 @@ export function NodesStep({ exitAction }: { exitAction: ReactNode }): ReactNode 
           {nodeIds.map(nodeId => <NodeDraftCard key={nodeId} nodeId={nodeId} onFieldRef={registerField} />)}
           {nodeIds.length - selectedDrafts.length > 1 && (
             <Button
-              variant="secondary"
+              variant="link"
               size="small"
               icon="check"
               label={t('setup.nodes.selectAll')}

@@ -23,8 +23,8 @@ function ListeningFailure({ icon, title, body, children }: FailureProps): ReactN
   return (
     <Message picture={<IconHalo icon={icon} tone="warning" />} title={title} body={body}>
       {transcript !== '' && (
-        <View className="rounded-button border border-dashed border-track p-3.5">
-          <Text variant="cardTitle" className="text-center">{t('common.quoted', { text: transcript })}</Text>
+        <View className="-mt-1 mb-2 max-w-full self-center rounded-card bg-warning-tint px-4 py-2.5">
+          <Text variant="cardTitle" numberOfLines={3}>{t('common.quoted', { text: transcript })}</Text>
         </View>
       )}
       <Button icon="microphone" label={t('common.tryAgain')} onPress={voice.retryListening} />
