@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Uniwind } from 'uniwind';
 import { createI18n } from '@/lib/i18n/create-i18n';
-import { enterPin, enterText, openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase } from '../support/actions';
+import { enterText, enterWrongPins, openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase } from '../support/actions';
 import { holdPad, touchEmergencyStop } from '../support/gestures';
 import { getButton, getGatewayChip, getHeading, getLayoutDirection, queryButton, readStoredFurniture, withinCard } from '../support/queries';
 import { renderApp, renderScenario, restartApp } from '../support/render-app';
@@ -116,8 +116,7 @@ describe('acceptance checks', () => {
   it('8: five wrong PINs lock the pad for 30 s with a countdown', async () => {
     await renderScenario('locked');
 
-    for (let attempt = 0; attempt < 5; attempt += 1)
-      await enterPin('0000');
+    await enterWrongPins(5);
 
     expect(screen.getByText('Too many tries. Try again in 30 s.')).toBeOnTheScreen();
     await advanceTime(29_000);

@@ -1,5 +1,7 @@
 import type { Simulation } from '../../dev/fakes/create-simulation';
 import type { LifecycleState } from '@/services/app-lifecycle';
+import type { BluetoothState } from '@/services/bluetooth-adapter';
+import type { SpeechEvent } from '@/services/speech-recognizer';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton } from './queries';
 import { advanceTime, simulateEvent } from './time';
@@ -21,14 +23,31 @@ export async function enterText(label: string, text: string) {
   await simulateEvent(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-export async function enterPin(pin: string) {
-  for (const digit of pin)
+export async function pressDigits(digits: string) {
+  for (const digit of digits)
     await pressButton(digit);
+}
+
+export async function enterPin(pin: string) {
+  await pressDigits(pin);
   await pressButton('Confirm PIN');
+}
+
+export async function enterWrongPins(attemptCount: number) {
+  for (let attempt = 0; attempt < attemptCount; attempt += 1)
+    await enterPin('0000');
 }
 
 export function setAppState({ lifecycle }: Simulation, state: LifecycleState) {
   return simulateEvent(() => lifecycle.setState(state));
+}
+
+export function setGatewayReachable({ gateway }: Simulation, isReachable: boolean) {
+  return simulateEvent(() => gateway.setReachable(isReachable));
+}
+
+export function setBluetoothState({ bluetooth }: Simulation, state: BluetoothState) {
+  return simulateEvent(() => bluetooth.setState(state));
 }
 
 /** Leaves the app in the background for `durationMs`, and returns to it. */
@@ -38,10 +57,18 @@ export async function suspendApp(simulation: Simulation, durationMs: number) {
   await setAppState(simulation, 'active');
 }
 
+export function scrollDeviceList() {
+  return simulateEvent(() => fireEvent.scroll(screen.getByTestId('device-list'), { nativeEvent: { contentOffset: { y: 40 } } }));
+}
+
 /** Opens Device Edit from the Device List. */
 export async function openEditor(nickname: string) {
   await pressButton(nickname);
   await pressButton('Edit');
+}
+
+export function emitSpeechEvent({ speech }: Simulation, event: SpeechEvent) {
+  return simulateEvent(() => speech.emit(event));
 }
 
 /** Speaks into the open overlay, and waits until listening has ended and a resulting command has arrived. */

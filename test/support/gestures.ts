@@ -2,10 +2,12 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getButton } from './queries';
-import { simulateEvent } from './time';
+import { advanceTime, simulateEvent } from './time';
 
 /** Activates a gesture and keeps it active, which `fireGestureHandler` cannot. */
 async function activateGesture(testId: string) {
+  // The library applies the latest render's gesture configuration from a timer.
+  await advanceTime(0);
   const { handlerTag, config } = getByGestureTestId(testId);
 
   function emitStateChange(oldState: State, state: State) {

@@ -37,6 +37,11 @@ export function readStoredSettings({ storage }: Simulation) {
   return JSON.parse(storage.items.get(settingsRecord.key) ?? 'null');
 }
 
+/** Returns every value of both stores as one text. */
+export function readStoredText({ storage, secureStorage }: Simulation) {
+  return [...storage.items.values(), ...secureStorage.items.values()].join('\n');
+}
+
 /** Returns the `direction` style that `element` inherits. */
 export function getLayoutDirection(element: ReactTestInstance | null): string | undefined {
   return element ? StyleSheet.flatten(element.props.style)?.direction ?? getLayoutDirection(element.parent) : undefined;

@@ -3,15 +3,16 @@ import type { ScenarioName, ScenarioOverrides } from '../../dev/scenarios';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { Uniwind } from 'uniwind';
 import { App } from '@/app';
+import { sayPhrase } from './actions';
 import { installBackButton } from './back-button';
 import { createScenario, LAUNCH_MS } from './start-controllers';
 import { registerColorTokens } from './theme-tokens';
-import { advanceTime } from './time';
+import { advanceTime, installFakeTimers } from './time';
 
 beforeAll(registerColorTokens);
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
+  installFakeTimers();
   installBackButton();
 });
 
@@ -31,6 +32,14 @@ export async function renderApp(simulation: Simulation) {
 
 export function renderScenario(name: ScenarioName, overrides?: ScenarioOverrides) {
   return renderApp(createScenario(name, overrides));
+}
+
+/** Launches the `configured` scenario, and starts the 10 s forward run of `N1` by voice. */
+export async function renderRunningApp(overrides?: ScenarioOverrides) {
+  const simulation = await renderScenario('configured', overrides);
+  await sayPhrase(simulation, 'open the sofa');
+  expect(simulation.gateway.getMovingNodeIds()).toEqual(['N1']);
+  return simulation;
 }
 
 export async function closeApp() {

@@ -3,6 +3,13 @@ import { act } from '@testing-library/react-native';
 
 /** React renders only when an `act` call ends, so time advances in steps of this length. */
 const RENDER_INTERVAL_MS = 100;
+/** No test asserts on an animation, and 60 frames per second would dominate the run time. */
+const ANIMATION_FRAME_MS = 250;
+
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'] });
+  globalThis.requestAnimationFrame = callback => setTimeout(() => callback(performance.now()), ANIMATION_FRAME_MS);
+}
 
 /** Like `jest.advanceTimersByTimeAsync`, which is slower because it waits for a real millisecond after each timer. */
 async function runTimers(durationMs: number) {
