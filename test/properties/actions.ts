@@ -92,7 +92,7 @@ export const ACTIONS = {
     await jest.advanceTimersByTimeAsync(RESTART_MS);
     harness.app = launchControllers(harness.app);
   },
-  shiftClock: (_: Harness, offsetMinutes: number) => jest.setSystemTime(Date.now() + offsetMinutes * 60_000),
+  shiftClock: (_: Harness, offsetSeconds: number) => jest.setSystemTime(Date.now() + offsetSeconds * 1000),
 
   setRoundTrip({ app }: Harness, roundTripMs: number) {
     app.link.roundTripMs = roundTripMs;

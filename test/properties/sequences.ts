@@ -37,7 +37,7 @@ const RELIABLE_LINK_STEPS = [
   createStep(2, 'delayNotifications', fc.nat(1000)),
   createStep(3, 'repeatNotification', fc.nat(5)),
   createStep(1, 'unplugNode', nodeIndex, delayMs),
-  createStep(2, 'shiftClock', fc.integer({ min: -120, max: 120 })),
+  createStep(2, 'shiftClock', fc.oneof(fc.integer({ min: -60, max: 60 }), fc.constantFrom(-3600, 3600))),
   createStep(1, 'pressDiscoveredNode', anyNodeId),
   createStep(1, 'emitEventFrame', eventFrame),
   createStep(2, 'emitInvalidFrame', invalidFrame),

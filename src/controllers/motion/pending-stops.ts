@@ -8,7 +8,7 @@ import type { Stores } from '@/stores/create-stores';
 import type { PendingStop } from '@/stores/motion-state';
 import { getRemainingMs } from '@/lib/time';
 import { combineCleanups } from '@/services/emitter';
-import { loadOpenRuns, saveOpenRuns } from './run-records';
+import { loadOpenRuns, MAX_RUN_MS, saveOpenRuns } from './run-records';
 
 const MAX_STOP_ATTEMPT_COUNT = 3;
 const STOP_RETRY_INTERVAL_MS = 300;
@@ -85,7 +85,7 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
     scheduleRetry(nodeId, attemptCount);
   }
 
-  function add(newStop: NewPendingStop): void {
+  function add(newStop: NewPendingStop, handleDeadline: (nodeId: string) => void = removeStop): void {
     const { nodeId } = newStop;
     const stop: PendingStop = {
       isAcknowledged: false,
@@ -97,9 +97,20 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
       deadline: Math.max(newStop.deadline, findStop(nodeId)?.deadline ?? 0),
     };
     clearTimers(nodeId);
-    expiryTimers.set(nodeId, setTimeout(() => removeStop(nodeId), getRemainingMs(stop.deadline)));
+    expiryTimers.set(nodeId, setTimeout(() => handleDeadline(nodeId), getRemainingMs(stop.deadline)));
     scheduleRetry(nodeId, 1);
     stores.motion.setState({ pendingStops: [...getStops().filter(other => other.nodeId !== nodeId), stop] });
+  }
+
+  /**
+   * A stored deadline can be early: the gateway's timer started only on delivery, and the wall clock may have been set forward.
+   * It therefore counts as an `idle`, which ends the notice but not an unacknowledged stop.
+   */
+  function restoreStop(run: NewPendingStop): void {
+    add({ ...run, hasFailed: true, isIdleReported: getRemainingMs(run.deadline) === 0 }, (nodeId) => {
+      expiryTimers.set(nodeId, setTimeout(() => removeStop(nodeId), MAX_RUN_MS));
+      updateStop(nodeId, { isIdleReported: true });
+    });
   }
 
   function handleWriteResult({ command, isAcknowledged }: WriteResult): void {
@@ -124,8 +135,7 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
 
   return {
     start() {
-      // Like `idle`, an expired record hides the notice but does not replace the stop.
-      loadOpenRuns(stores).forEach(({ isExpired, ...run }) => add({ ...run, hasFailed: true, isIdleReported: isExpired }));
+      loadOpenRuns(stores).forEach(restoreStop);
       return combineCleanups([
         queue.onWriteSettled(handleWriteResult),
         connection.onEvent(handleEvent),

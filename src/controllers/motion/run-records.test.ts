@@ -88,6 +88,31 @@ describe('launch after a crash', () => {
     expect(gateway.getMovingNodeIds()).toEqual([]);
   });
 
+  it('stops a motor that outlasts the stored deadline because its run was delivered late', async () => {
+    const app = await startControllers();
+    app.link.roundTripMs = 900;
+    await startRun(app);
+    crashControllers(app);
+    app.link.roundTripMs = 30;
+    await jest.advanceTimersByTimeAsync(9000);
+
+    launchControllers(app);
+    await jest.advanceTimersByTimeAsync(300);
+
+    expect(app.gateway.getMovingNodeIds()).toEqual([]);
+  });
+
+  it('ends the notice at the deadline, and the undelivered stop 60 s later', async () => {
+    const simulation = await crashDuringRun();
+    simulation.gateway.setReachable(false);
+    const app = launchControllers(simulation);
+
+    await jest.advanceTimersByTimeAsync(9000);
+    expect(getFailedStop(app)).toBeNull();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(app.stores.motion.getState().pendingStops).toEqual([]);
+  });
+
   it('shows no notice for a run whose deadline has passed', async () => {
     const simulation = await crashDuringRun();
     simulation.gateway.setReachable(false);

@@ -3,7 +3,7 @@ import type { Stores } from '@/stores/create-stores';
 import { MAX_RUN_SECONDS } from '@/lib/furniture/model';
 import { createDeadline, getRemainingMs } from '@/lib/time';
 
-const MAX_RUN_MS = MAX_RUN_SECONDS * 1000;
+export const MAX_RUN_MS = MAX_RUN_SECONDS * 1000;
 
 type OpenRun = { nodeId: string; deadline: Deadline };
 
@@ -16,12 +16,11 @@ export function saveOpenRuns(stores: Stores, nextRun?: OpenRun): boolean {
   });
 }
 
-/** Returns every stored run, because a record remains only if the app did not see its run end. */
-export function loadOpenRuns(stores: Stores): (OpenRun & { isExpired: boolean })[] {
-  return stores.runs.getState().runs.map(({ nodeId, endsAt }) => {
-    const remainingMs = endsAt - Date.now();
-    const isExpired = remainingMs <= 0;
-    // A wall clock that was set forward expires a run early, and one that was set back extends it.
-    return { nodeId, isExpired, deadline: createDeadline(isExpired ? MAX_RUN_MS : Math.min(remainingMs, MAX_RUN_MS)) };
-  });
+/** Also returns expired runs, because a record remains only if the app did not see its run end. */
+export function loadOpenRuns(stores: Stores): OpenRun[] {
+  return stores.runs.getState().runs.map(({ nodeId, endsAt }) => ({
+    nodeId,
+    // The cap covers a wall clock that was set back.
+    deadline: createDeadline(Math.min(endsAt - Date.now(), MAX_RUN_MS)),
+  }));
 }
