@@ -1,10 +1,10 @@
-import * as countdown from '@/components/ui/use-countdown';
+import * as storeHooks from '@/hooks/use-app-store';
 import { furnitureRecord } from '@/stores/records';
-import { pressButton, RESPONSE_MS } from '../support/actions';
+import { emitSpeechEvent, pressButton, RESPONSE_MS } from '../support/actions';
 import { takeConsoleMessages } from '../support/fail-on-console';
 import { getButton, getHeading, readStoredFurniture } from '../support/queries';
-import { renderApp, renderRunningApp } from '../support/render-app';
-import { createScenario, LAUNCH_MS } from '../support/start-controllers';
+import { renderApp, renderRunningApp, renderScenario } from '../support/render-app';
+import { createScenario, getMotionCommands, LAUNCH_MS } from '../support/start-controllers';
 import { advanceTime } from '../support/time';
 
 const TRUNCATED_RECORD = '{"version":1,"gateway":{"id":"GW-7F';
@@ -20,14 +20,22 @@ async function resetApp() {
   await pressButton('Erase and reset');
 }
 
-/** Makes the running card throw at the next second of its countdown. */
-async function throwRenderError() {
-  const spy = jest.spyOn(countdown, 'useRemainingSeconds').mockImplementation(() => {
+/** During `triggerRender`, every component that reads a store throws. The error screen reads none. */
+async function throwRenderError(triggerRender) {
+  const spy = jest.spyOn(storeHooks, 'useAppStore').mockImplementation(() => {
     throw new Error('Injected render error');
   });
-  await advanceTime(1000);
+  await triggerRender();
   spy.mockRestore();
-  expect(takeConsoleMessages()).toEqual([expect.stringContaining('Injected render error')]);
+  expect(takeConsoleMessages()).toContainEqual(expect.stringContaining('Injected render error'));
+}
+
+/** Starts a run of `N1`, then makes the card of `N2` throw. */
+async function renderErrorDuringRun() {
+  const simulation = await renderRunningApp();
+  simulation.gateway.setNodeOnline('N2', false);
+  await throwRenderError(() => advanceTime(RESPONSE_MS));
+  return simulation;
 }
 
 describe('unreadable data', () => {
@@ -73,18 +81,26 @@ describe('unreadable data', () => {
 
 describe('error boundary', () => {
   it('stops the motor', async () => {
-    const { gateway } = await renderRunningApp();
+    const { gateway } = await renderErrorDuringRun();
 
-    await throwRenderError();
     await advanceTime(RESPONSE_MS);
 
     expect(getHeading('Something went wrong')).toBeOnTheScreen();
     expect(gateway.getMovingNodeIds()).toEqual([]);
   });
 
+  it('cancels listening, so that no run starts without its emergency stop', async () => {
+    const simulation = await renderScenario('configured');
+    await pressButton('Voice command');
+
+    await throwRenderError(() => emitSpeechEvent(simulation, { type: 'result', transcript: 'open the sofa', isFinal: false }));
+    await advanceTime(3000);
+
+    expect(getMotionCommands(simulation)).toEqual([]);
+  });
+
   it('returns to a working Device List on "Restart Divan"', async () => {
-    await renderRunningApp();
-    await throwRenderError();
+    await renderErrorDuringRun();
 
     await pressButton('Restart Divan');
 
