@@ -2,7 +2,7 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -81,6 +81,7 @@ function SheetSurface({ isOpen, onClose, label, children }: Props): ReactNode {
 /** A bottom sheet inside the app's own view tree, so that the lock screen and toasts stay above it. */
 export function Sheet(props: Props): ReactNode {
   const { isOpen, onClose } = props;
+  const sheetId = useId();
   const countSheet = use(CountSheetContext);
   // Each opening mounts a new surface, which stays until its closing animation has ended.
   const [surface, setSurface] = useState({ key: 0, isOpen: false, isMounted: false });
@@ -100,5 +101,6 @@ export function Sheet(props: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [surface, countSheet]);
 
-  return surface.isMounted && <Portal key={surface.key}><SheetSurface {...props} /></Portal>;
+  // The portal host renders all sheets as one list, so the key has to be unique among them.
+  return surface.isMounted && <Portal><SheetSurface key={`${sheetId}${surface.key}`} {...props} /></Portal>;
 }
