@@ -1,15 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { BottomFade } from '@/components/ui/bottom-fade';
 import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
-import { useThemeColors } from '@/components/ui/theme-colors';
 import { useControllers } from '@/hooks/use-controllers';
 
 const TABS = [{ name: 'Devices', icon: 'sofa' }, { name: 'Settings', icon: 'settings' }] as const;
@@ -19,7 +18,6 @@ const MIN_BOTTOM_MARGIN = 12;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { voice } = useControllers();
-  const { background } = useThemeColors();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function startVoiceCommand(): void {
@@ -34,9 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      <View className="pointer-events-none absolute inset-x-0 -top-3 bottom-0">
-        <LinearGradient colors={[`${background}00`, background]} locations={[0, 0.45]} style={StyleSheet.absoluteFill} />
-      </View>
+      <BottomFade className="-top-3 h-9" />
+      <View className="absolute inset-x-0 top-6 bottom-0 bg-background" />
       <View className="w-full max-w-xl flex-row items-center gap-3 self-center px-4">
         <View className="flex-1 rounded-full border border-border bg-card p-1 shadow-floating">
           <View role="tablist" className="flex-row">
@@ -48,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                   key={name}
                   role="tab"
                   aria-selected={index === state.index}
-                  className="min-h-14 flex-1 items-center justify-center p-1 active:opacity-60"
+                  className="min-h-14 flex-1 items-center justify-center py-1 active:opacity-60"
                   onPress={() => navigation.navigate(name)}
                 >
                   <Icon name={icon} color={color} size={22} />

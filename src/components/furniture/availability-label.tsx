@@ -6,7 +6,7 @@ import { selectNodeMotion } from '@/stores/motion-state';
 import { StatusLabel } from '../ui/status-label';
 
 /** Says whether a node is online or being held. Both take one line, so a press never shifts the pad under the finger. */
-export function AvailabilityLabel({ nodeId, onlineDetail }: { nodeId: string; onlineDetail?: string }): ReactNode {
+export function AvailabilityLabel({ nodeId, onlineText }: { nodeId: string; onlineText?: string }): ReactNode {
   const { t } = useTranslation();
   const availability = useNodeAvailability(nodeId);
   const direction = useAppStore('motion', state => selectNodeMotion(state, nodeId)?.direction);
@@ -17,5 +17,5 @@ export function AvailabilityLabel({ nodeId, onlineDetail }: { nodeId: string; on
     return <StatusLabel color="muted" status={t('furniture.offline')} detail={t('furniture.offlineHint')} />;
   if (direction)
     return <StatusLabel color="accent-text" status={t(`motion.movingDirection.${direction}`)} maxLineCount={1} />;
-  return <StatusLabel color="success" status={t('furniture.online')} detail={onlineDetail} maxLineCount={1} />;
+  return <StatusLabel color="success" status={onlineText ?? t('furniture.online')} maxLineCount={1} />;
 }

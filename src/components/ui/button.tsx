@@ -18,7 +18,7 @@ const buttonStyle = tv({
       destructiveLink: '',
     },
     size: { regular: 'min-h-14 rounded-button', small: 'min-h-12 min-w-12 rounded-3xl' },
-    isDisabled: { true: 'opacity-45' },
+    isDisabled: { true: 'bg-accent/20' },
   },
 });
 
@@ -44,7 +44,7 @@ type Props = {
 };
 
 export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, isDisabled, className }: Props): ReactNode {
-  const color = CONTENT_COLORS[variant];
+  const color = isDisabled ? 'muted' : CONTENT_COLORS[variant];
   return (
     <SpringPressable
       disabled={isDisabled}

@@ -26,15 +26,30 @@ export function ListGroup({ title, children }: PropsWithChildren<{ title?: strin
 
 const ROW_CLASSES = 'min-h-15 flex-row items-center gap-3 border-t border-border py-2.5';
 
-type RowContent = { icon?: IconName; title: string; description?: string; value?: string; isDestructive?: boolean };
+type RowContent = {
+  icon?: IconName;
+  title: string;
+  maxTitleLineCount?: number;
+  description?: string;
+  value?: string;
+  isDestructive?: boolean;
+};
 
-function RowText({ icon, title, description, value, isDestructive }: RowContent): ReactNode {
+function RowText({ icon, title, maxTitleLineCount, description, value, isDestructive }: RowContent): ReactNode {
   return (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent'} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="label" weight="medium" color={isDestructive ? 'error' : 'foreground'} className="shrink">{title}</Text>
+          <Text
+            variant="label"
+            weight="medium"
+            color={isDestructive ? 'error' : 'foreground'}
+            numberOfLines={maxTitleLineCount}
+            className="shrink"
+          >
+            {title}
+          </Text>
           {value !== undefined && <Text weight="medium" color="muted" className="shrink">{value}</Text>}
         </View>
         {description !== undefined && <Text variant="caption" color="muted">{description}</Text>}

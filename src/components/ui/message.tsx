@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 import { useIsCompact } from './use-is-compact';
 
 type Props = PropsWithChildren<{ picture?: ReactNode; title: string; body?: string }>;
@@ -8,10 +9,12 @@ type Props = PropsWithChildren<{ picture?: ReactNode; title: string; body?: stri
 /** A centered picture, heading and explanation, followed by details or actions. */
 export function Message({ picture, title, body, children }: Props): ReactNode {
   const isCompact = useIsCompact();
+  useAnnouncement(title);
+
   return (
     <View className={isCompact ? 'gap-3' : 'gap-5'}>
       {picture}
-      <View aria-live="polite" className="gap-1.5 px-2">
+      <View className="gap-1.5 px-2">
         <Text variant={isCompact ? 'subheading' : 'heading'} role="heading" className="text-center">{title}</Text>
         {body !== undefined && <Text color="muted" className="text-center">{body}</Text>}
       </View>

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 import { BackgroundGlow } from './background-glow';
+import { BottomFade } from './bottom-fade';
 import { IconButton } from './button';
 import { Text } from './text';
 
@@ -59,5 +60,10 @@ export function ScreenBody({ className, onScroll, children }: BodyProps): ReactN
 }
 
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
-  return <View className="gap-1 px-4 pt-2 pb-3">{children}</View>;
+  return (
+    <View className="gap-1 px-4 pt-1 pb-3">
+      <BottomFade className="-top-4 h-4" />
+      {children}
+    </View>
+  );
 }

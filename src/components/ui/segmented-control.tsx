@@ -29,7 +29,13 @@ export function SegmentedControl<Value extends string>({ itemRole, label, option
             className="min-h-12 flex-1 justify-center p-1 active:opacity-70"
             onPress={() => onChange(option.value)}
           >
-            <Text weight="semibold" color={index === selectedIndex ? 'background' : 'foreground'} className="text-center">
+            <Text
+              adjustsFontSizeToFit
+              numberOfLines={isTabList ? 2 : 1}
+              weight="semibold"
+              color={index === selectedIndex ? 'background' : 'foreground'}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -7,6 +7,7 @@ import { useLanguage } from '@/lib/i18n/use-language';
 import { getFontFamily, MAX_FONT_SCALE } from './fonts';
 import { Text } from './text';
 import { useThemeColors } from './theme-colors';
+import { useAnnouncement } from './use-announcement';
 
 const frameStyle = tv({
   base: 'flex-row items-center rounded-field border border-border bg-card',
@@ -31,6 +32,7 @@ export function TextField({ ref, label, error, errorDetail, accessory, ...inputP
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
+  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">
@@ -55,7 +57,7 @@ export function TextField({ ref, label, error, errorDetail, accessory, ...inputP
         {accessory}
       </View>
       {error !== undefined && (
-        <View role="alert" aria-live="polite" className="flex-row flex-wrap gap-x-2 px-1">
+        <View role="alert" className="flex-row flex-wrap gap-x-2 px-1">
           <Text variant="caption" weight="semibold" color="error" className="shrink">{error}</Text>
           {errorDetail !== undefined && <Text variant="caption" color="muted" className="shrink">{errorDetail}</Text>}
         </View>

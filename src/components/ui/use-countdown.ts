@@ -4,10 +4,14 @@ import { useEffect, useReducer } from 'react';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { getRemainingMs } from '@/lib/time';
 
+export function getRemainingSeconds(deadline: Deadline): number {
+  return Math.ceil(getRemainingMs(deadline) / 1000);
+}
+
 /** Returns the whole seconds until `deadline`, and renders the caller again when they change. */
 export function useRemainingSeconds(deadline: Deadline): number {
   const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
-  const remainingSeconds = Math.ceil(getRemainingMs(deadline) / 1000);
+  const remainingSeconds = getRemainingSeconds(deadline);
 
   useEffect(() => {
     if (remainingSeconds === 0)

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GatewayChip } from '@/components/connection/gateway-chip';
 import { HoldPads } from '@/components/furniture/hold-pads';
-import { FurnitureIllustration } from '@/components/illustrations/furniture-illustration';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +14,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { useNodeAvailability } from '@/hooks/use-availability';
 import { selectNodeMotion } from '@/stores/motion-state';
 import { ControlNotices } from './components/control-notices';
+import { FittedIllustration } from './components/fitted-illustration';
 import { PhraseCard } from './components/phrase-card';
 import { useNode } from './hooks/use-node';
 
@@ -38,7 +38,7 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
         action={<Button variant="secondary" size="small" label={t('devices.edit')} onPress={openEditor} />}
         onBack={navigation.goBack}
       />
-      <ScreenBody className="pb-2">
+      <ScreenBody>
         <View className="flex-row flex-wrap justify-center gap-2">
           <GatewayChip />
           {isOnline && (
@@ -51,14 +51,7 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
           )}
         </View>
         <ControlNotices node={node} />
-        <View className="grow justify-center">
-          <FurnitureIllustration
-            furnitureType={node.furnitureType}
-            direction={direction}
-            isGray={!isOnline}
-            className={isCompact || !isOnline ? 'w-3/5' : 'w-11/12'}
-          />
-        </View>
+        <FittedIllustration furnitureType={node.furnitureType} direction={direction} isGray={!isOnline} />
         {isOnline && <PhraseCard node={node} onPress={openEditor} />}
       </ScreenBody>
       <ScreenFooter>

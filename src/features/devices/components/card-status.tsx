@@ -30,5 +30,7 @@ export function CardStatus({ node }: { node: FurnitureNode }): ReactNode {
     return <RunStatus run={motion} />;
   if (hasFailedStop)
     return <StatusLabel color="error" status={t('motion.stopNotConfirmed')} />;
-  return <AvailabilityLabel nodeId={node.id} onlineDetail={phrase === null ? undefined : t('common.quoted', { text: phrase })} />;
+
+  const onlineText = phrase === null ? undefined : `${t('furniture.online')} · ${t('common.quoted', { text: phrase })}`;
+  return <AvailabilityLabel nodeId={node.id} onlineText={onlineText} />;
 }

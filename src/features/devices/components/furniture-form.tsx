@@ -4,12 +4,12 @@ import type { NewNode, NodeSettings } from '@/lib/furniture/model';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DiscardSheet } from '@/components/feedback/discard-sheet';
 import { AvailabilityLabel } from '@/components/furniture/availability-label';
 import { HoldPads } from '@/components/furniture/hold-pads';
 import { NicknameField } from '@/components/furniture/nickname-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { ListGroup, SectionTitle, SwitchRow } from '@/components/ui/list-row';
 import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -59,7 +59,7 @@ export function FurnitureForm({ title, node, hasTestPads = false, exitAction, on
           <Card className="gap-3 p-3">
             <View className="gap-0.5 px-1">
               <Text variant="label">{t('form.testHint')}</Text>
-              <AvailabilityLabel nodeId={node.id} onlineDetail={t('furniture.board', { id: node.id })} />
+              <AvailabilityLabel nodeId={node.id} onlineText={t('furniture.board', { id: node.id })} />
             </View>
             <HoldPads node={{ ...values, id: node.id }} />
           </Card>
@@ -93,15 +93,7 @@ export function FurnitureForm({ title, node, hasTestPads = false, exitAction, on
       <ScreenFooter>
         <Button label={t('common.save')} isDisabled={!isValid} onPress={saveNode} />
       </ScreenFooter>
-      <ConfirmationSheet
-        {...discardSheet}
-        icon="alert"
-        title={t('form.discard.title')}
-        body={t('form.discard.body')}
-        confirmLabel={t('form.discard.confirm')}
-        cancelLabel={t('form.discard.stay')}
-        onConfirm={() => leaveScreen(CommonActions.goBack())}
-      />
+      <DiscardSheet {...discardSheet} onDiscard={() => leaveScreen(CommonActions.goBack())} />
     </Screen>
   );
 }

@@ -12,5 +12,5 @@ export function PhraseCard({ node, onPress }: { node: FurnitureNode; onPress: ()
     ? { title: phrases.join(' · '), description: t('devices.runsFor', { count: node.voiceRunSeconds }) }
     : { title: t('devices.phraseInvitation.title'), description: t('devices.phraseInvitation.body') };
 
-  return <ListGroup><ActionRow icon="microphone" {...content} onPress={onPress} /></ListGroup>;
+  return <ListGroup><ActionRow icon="microphone" maxTitleLineCount={2} {...content} onPress={onPress} /></ListGroup>;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemainingSeconds } from '@/components/ui/use-countdown';
+import { getRemainingSeconds, useRemainingSeconds } from '@/components/ui/use-countdown';
 import { useAnnounce } from '@/hooks/use-announce';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
@@ -25,9 +25,11 @@ export function PinVerification({ step, onVerified }: { step: 'unlock' | 'curren
     if (result !== 'wrong')
       return;
     services.haptics.play('wrongPin');
+    const deadline = stores.lock.getState().lockoutDeadline;
+    if (deadline !== null)
+      return announce(t('lock.lockout', { seconds: getRemainingSeconds(deadline) }));
     announce(t('lock.wrongPin'));
-    if (stores.lock.getState().lockoutDeadline === null)
-      setError(t('lock.wrongPin'));
+    setError(t('lock.wrongPin'));
   }
 
   return (

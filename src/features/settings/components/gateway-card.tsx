@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSheet } from '@/components/ui/use-sheet';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
-import { GatewayDetails } from './gateway-details';
+import { useIsRightToLeft } from '@/lib/i18n/use-language';
+import { GatewaySheet } from './gateway-sheet';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Opens the details of the saved gateway, or the wizard if there is none. */
 export function GatewayCard(): ReactNode {
@@ -16,6 +18,8 @@ export function GatewayCard(): ReactNode {
   const { setup } = useControllers();
   const { gateway, nodes } = useAppStore('furniture', furniture => furniture);
   const [sheet, openSheet] = useSheet();
+  // A line takes the direction of its first letter, which is Latin in the gateway ID.
+  const directionMark = useIsRightToLeft() ? RIGHT_TO_LEFT_MARK : '';
   const facts = gateway
     ? [gateway.id, t('gateway.firmwareVersion', { version: gateway.firmware }), t('gateway.pieceCount', { count: nodes.length })]
     : [t('devices.noGateway.action')];
@@ -32,11 +36,11 @@ export function GatewayCard(): ReactNode {
         </View>
         <View className="flex-1">
           <Text variant="cardTitle">{gateway?.nickname ?? t('connection.status.none')}</Text>
-          <Text variant="caption" color="muted">{facts.join(' · ')}</Text>
+          <Text variant="caption" color="muted">{directionMark + facts.join(' · ')}</Text>
         </View>
         <Icon name="chevron" />
       </Pressable>
-      {gateway && <Sheet {...sheet} label={gateway.nickname}><GatewayDetails gateway={gateway} onClose={sheet.onClose} /></Sheet>}
+      {gateway && <GatewaySheet {...sheet} gateway={gateway} />}
     </Card>
   );
 }

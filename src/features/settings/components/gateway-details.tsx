@@ -11,27 +11,53 @@ import { useControllers } from '@/hooks/use-controllers';
 import { validateNickname } from '@/lib/furniture/text-rules';
 import { useLanguage } from '@/lib/i18n/use-language';
 
-const DATE_FORMAT: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
+const DATE_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  numberingSystem: 'latn',
+};
 
-export function GatewayDetails({ gateway, onClose }: { gateway: Gateway; onClose: () => void }): ReactNode {
+type Props = {
+  gateway: Gateway;
+  initialNickname: string;
+  onNicknameChange: (nickname: string) => void;
+  onSaved: () => void;
+  onClose: () => void;
+};
+
+export function GatewayDetails({ gateway, initialNickname, onNicknameChange, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { furniture } = useControllers();
   const language = useLanguage();
   const isConnected = useIsConnected();
-  const [nickname, setNickname] = useState(gateway.nickname);
+  // Props reach a sheet one render late, which would make the caret of a controlled field jump.
+  const [nickname, setNickname] = useState(initialNickname);
   const isValid = !validateNickname(nickname);
   const lastSeenText = isConnected ? t('gateway.now') : new Date(gateway.lastSeenAt).toLocaleString(language, DATE_FORMAT);
 
+  function changeNickname(text: string): void {
+    setNickname(text);
+    onNicknameChange(text);
+  }
+
   function saveNickname(): void {
     if (isValid && furniture.renameGateway(nickname))
-      onClose();
+      onSaved();
   }
 
   // The field comes first, so that it stays above the keyboard on a short screen.
   return (
     <>
       <SheetHeader title={gateway.nickname} onClose={onClose} />
-      <NicknameField label={t('gateway.nickname')} value={nickname} onChangeText={setNickname} onSubmitEditing={saveNickname} />
+      <NicknameField
+        label={t('gateway.nickname')}
+        value={nickname}
+        onChangeText={changeNickname}
+        onSubmitEditing={saveNickname}
+      />
       <ListGroup>
         <InfoRow title={t('gateway.id')} value={gateway.id} />
         <InfoRow title={t('gateway.firmware')} value={gateway.firmware} />

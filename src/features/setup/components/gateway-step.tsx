@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { InfoRow, ListGroup } from '@/components/ui/list-row';
 import { Message } from '@/components/ui/message';
 import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
+import { useIsCompact } from '@/components/ui/use-is-compact';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
 import { validateNickname } from '@/lib/furniture/text-rules';
@@ -19,6 +20,7 @@ export function GatewayStep(): ReactNode {
   const { setup } = useControllers();
   const pairing = useAppStore('pairing', state => state);
   const nickname = useAppStore('setup', state => state.gatewayNickname) ?? t('gateway.defaultNickname');
+  const isCompact = useIsCompact();
   const fieldRef = useRef<TextFieldHandle>(null);
 
   function submitNickname(): void {
@@ -38,7 +40,7 @@ export function GatewayStep(): ReactNode {
       <ScreenBody className="justify-center">
         <ConnectionNotice />
         <Message
-          picture={<StateIllustration subject="gateway" badgeIcon="check" />}
+          picture={!isCompact && <StateIllustration subject="gateway" badgeIcon="check" />}
           title={t('setup.gateway.title')}
           body={t('setup.gateway.body')}
         >

@@ -40,7 +40,7 @@ export const NodeDraftCard = memo(({ nodeId, onFieldRef }: Props): ReactNode => 
           accessory={<CheckMark isChecked={isSelected} />}
           onPress={() => updateDraft(nodeId, { isSelected: !isSelected })}
         >
-          <AvailabilityLabel nodeId={nodeId} onlineDetail={isSelected ? boardName : undefined} />
+          <AvailabilityLabel nodeId={nodeId} onlineText={isSelected ? boardName : undefined} />
         </NodeSummary>
         {draft && (
           <Animated.View entering={FADE_IN} className="gap-3">

@@ -10,11 +10,15 @@ import { LANGUAGE_DETAILS } from '@/lib/i18n/languages';
 import { listPhrases } from '@/lib/voice/phrase-index';
 import { MicrophoneHalo } from './microphone-halo';
 
+/** Two phrases of up to this many characters fit one row. */
+const MAX_HALF_ROW_LENGTH = 18;
+
 function PhraseSuggestions(): ReactNode {
   const { t } = useTranslation();
-  // More phrases would push Cancel off the screen, and could not be read in time.
-  const maxPhraseCount = useIsCompact() ? 4 : 8;
   const phrases = listPhrases(useAppStore('furniture', furniture => furniture.nodes));
+  // More rows would push Cancel off the screen, and could not be read in time.
+  const maxRowCount = useIsCompact() ? 2 : 4;
+  const maxPhraseCount = maxRowCount * (phrases.some(({ text }) => text.length > MAX_HALF_ROW_LENGTH) ? 1 : 2);
   const hiddenCount = phrases.length - maxPhraseCount;
 
   return (
