@@ -1,10 +1,15 @@
 import type { ScenarioName, ScenarioOverrides } from './scenarios';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
 import { z } from 'zod';
 import { settingsRecord } from '@/stores/records';
 import { SCENARIO_NAMES } from './scenarios';
 
-export type LaunchOptions = { scenario?: ScenarioName; overrides?: ScenarioOverrides; isPanelHidden?: boolean };
+export type LaunchOptions = {
+  scenario?: ScenarioName;
+  overrides?: ScenarioOverrides;
+  isPanelHidden?: boolean;
+  fontScale?: number;
+};
 
 /** What a phone does by itself, and a browser does not. */
 const PREVIEW_STYLES = `
@@ -28,6 +33,7 @@ export function consumeLaunchOptions(): LaunchOptions {
     scenario: z.enum(SCENARIO_NAMES).optional().parse(parameters.scenario),
     overrides: Object.keys(settings).length > 0 ? { settings } : {},
     isPanelHidden: parameters.panel === 'hidden',
+    fontScale: z.coerce.number().optional().parse(parameters.fontScale),
   };
 }
 
@@ -44,7 +50,18 @@ function emulateBackButton(): void {
   });
 }
 
-export function applyBrowserCorrections(): void {
+/** Stands in for the system text size. */
+function emulateFontScale(fontScale: number): void {
+  const root = document.documentElement;
+  for (const size of ['xs', 'sm', 'base', 'lg', 'xl', '2xl', '3xl'])
+    root.style.setProperty(`--text-${size}`, `calc(${getComputedStyle(root).getPropertyValue(`--text-${size}`)} * ${fontScale})`);
+  const getDimensions = Dimensions.get;
+  Dimensions.get = name => ({ ...getDimensions(name), fontScale });
+}
+
+export function applyBrowserCorrections({ fontScale }: LaunchOptions): void {
+  if (fontScale)
+    emulateFontScale(fontScale);
   document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_STYLES }));
   emulateBackButton();
   AccessibilityInfo.sendAccessibilityEvent = view => (view as unknown as HTMLElement).focus({ preventScroll: true });

@@ -56,7 +56,7 @@ export function DevRoot(): ReactNode {
 }
 
 if (isBrowser)
-  applyBrowserCorrections();
+  applyBrowserCorrections(options);
 // In a browser this event also precedes a reload.
 AppState.addEventListener('change', saveCurrentSimulation);
 registerRootComponent(DevRoot);

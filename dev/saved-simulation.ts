@@ -5,12 +5,13 @@ import { createSimulation } from './fakes/create-simulation';
 const SNAPSHOT_KEY = 'snapshot';
 const snapshotStorage = createMMKV({ id: 'simulator' });
 
-function createSnapshot({ storage, secureStorage, permissions, bluetooth, gateway }: Simulation) {
+function createSnapshot({ storage, secureStorage, permissions, bluetooth, phone, gateway }: Simulation) {
   return {
     items: [...storage.items],
     secureItems: [...secureStorage.items],
     permissionStatuses: permissions.statuses,
     bluetoothState: bluetooth.state,
+    languageCodes: phone.languageCodes,
     isReachable: gateway.isReachable,
     nodes: [...gateway.nodes],
     motors: [...gateway.motors],
@@ -30,11 +31,12 @@ export function loadSimulation(): Simulation {
     return simulation;
 
   const snapshot: ReturnType<typeof createSnapshot> = JSON.parse(text);
-  const { storage, secureStorage, permissions, bluetooth, gateway } = simulation;
+  const { storage, secureStorage, permissions, bluetooth, phone, gateway } = simulation;
   storage.items = new Map(snapshot.items);
   secureStorage.items = new Map(snapshot.secureItems);
   permissions.statuses = snapshot.permissionStatuses;
   bluetooth.state = snapshot.bluetoothState;
+  phone.languageCodes = snapshot.languageCodes;
   gateway.isReachable = snapshot.isReachable;
   gateway.nodes = new Map(snapshot.nodes);
   for (const [nodeId, { direction, op, endsAt }] of snapshot.motors)

@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { PROJECT_ROOT } from './expo-cli';
+import { findChromium } from './find-chromium';
 
 type Icon = {
   fileName: string;
@@ -50,8 +50,7 @@ function createHtml({ layers, scale, style = '' }: Icon): string {
 }
 
 async function renderIcons(): Promise<void> {
-  const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const icon of ICONS) {
       const page = await browser.newPage({ viewport: { width: icon.sizePx, height: icon.sizePx } });

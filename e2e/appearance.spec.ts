@@ -1,0 +1,101 @@
+import type { Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { TEST_PIN } from '../dev/scenarios';
+import { test } from './support/fixtures';
+
+const LIGHT_BACKGROUND = 'rgb(249, 250, 251)';
+const DARK_BACKGROUND = 'rgb(9, 9, 11)';
+
+async function getLeftEdge(locator: Locator) {
+  return (await locator.boundingBox()).x;
+}
+
+test('acceptance check 9: choosing Arabic mirrors the Device List without a restart', async ({ app, page }) => {
+  await app.openScenario('configured');
+  await app.openTab('tabs.Settings');
+  await app.getRow('Language').click();
+
+  await app.getRow('العربية', 'radio').click();
+  await app.getRow(app.t('tabs.Devices', { lng: 'ar' }), 'tab').click();
+
+  const heading = page.getByRole('heading');
+  await expect(heading).toHaveText(/^\p{Script=Arabic}+$/u);
+  expect(await getLeftEdge(heading)).toBeGreaterThan(await getLeftEdge(page.getByTestId('gateway-status')));
+  expect(await getLeftEdge(page.getByTestId('list-pad-N1-backward')))
+    .toBeGreaterThan(await getLeftEdge(page.getByTestId('list-pad-N1-forward')));
+});
+
+test('acceptance check 10: dark colors persist after a restart', async ({ app, page }) => {
+  await app.openScenario('configured');
+  await expect(page.getByTestId('screen')).toHaveCSS('background-color', LIGHT_BACKGROUND);
+  await app.openTab('tabs.Settings');
+  await app.getRow('Theme').click();
+  await app.getRow('Dark', 'radio').click();
+
+  await page.reload();
+
+  await expect(page.getByTestId('screen')).toHaveCSS('background-color', DARK_BACKGROUND);
+  await expect(page.getByRole('heading')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
+test('a sheet that opens while another closes is on screen', async ({ app }) => {
+  await app.openScenario('configured');
+  await app.openTab('tabs.Settings');
+  await app.getRow('Theme').click();
+  await app.pressButton('common.close');
+
+  await app.getRow('Language').dispatchEvent('click');
+
+  await expect(app.getRow('Shqip', 'radio')).toBeInViewport({ ratio: 1 });
+});
+
+test('the lock hides an open sheet', async ({ app, page }) => {
+  await page.clock.install();
+  await app.openScenario('locked');
+  await app.enterPin(TEST_PIN);
+  await app.openTab('tabs.Settings');
+  await page.getByRole('button', { name: 'GW-7F21' }).click();
+  await app.waitForText('gateway.lastSeen');
+
+  await app.simulate(simulator => simulator.setAppState('background'));
+  await page.clock.fastForward(60_000);
+  await app.simulate(simulator => simulator.setAppState('active'));
+
+  await app.waitForText('lock.steps.unlock.title');
+  await expect(page.getByText('Last seen')).toBeHidden();
+});
+
+test.describe('with the system theme', () => {
+  test.use({ theme: 'system' });
+
+  test('the colors follow the phone', async ({ app, page }) => {
+    await app.openScenario('configured');
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+
+    await expect(page.getByTestId('screen')).toHaveCSS('background-color', DARK_BACKGROUND);
+  });
+});
+
+test.describe('in Arabic', () => {
+  test.use({ language: 'ar' });
+
+  test('the PIN keys stay left-to-right', async ({ app }) => {
+    await app.openScenario('locked');
+
+    expect(await getLeftEdge(app.getRow('1'))).toBeLessThan(await getLeftEdge(app.getRow('3')));
+  });
+});
+
+test('with reduced motion, the radar stands still', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openScenario('fresh');
+  await app.openScanStep();
+  await app.waitForText('scan.weakSignalAdvice');
+  const clip = { x: 0, y: 70, width: 390, height: 270 };
+
+  const firstImage = await page.screenshot({ clip });
+  await page.waitForTimeout(300);
+
+  expect(await page.screenshot({ clip })).toEqual(firstImage);
+});
