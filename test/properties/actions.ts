@@ -42,7 +42,7 @@ async function beginPhrase(harness: Harness, nodeIndex: number, direction: Direc
   return NODES[nodeIndex][`${direction}Phrase`];
 }
 
-export const ACTIONS = {
+const ACTIONS = {
   pressPad(harness: Harness, fingerIndex: number, nodeIndex: number, direction: Direction) {
     pressNode(harness, fingerIndex, NODES[nodeIndex], direction);
   },

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/services/emitter';
 import type { ConnectionState } from '@/stores/connection-state';
 import type { Stores } from '@/stores/create-stores';
 import type { PendingStop } from '@/stores/motion-state';
-import { getRemainingMs } from '@/lib/time';
+import { createDeadline, getRemainingMs } from '@/lib/time';
 import { combineCleanups } from '@/services/emitter';
 import { loadOpenRuns, MAX_RUN_MS, saveOpenRuns } from './run-records';
 
@@ -107,8 +107,9 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
    * It therefore counts as an `idle`, which ends the notice but not an unacknowledged stop.
    */
   function restoreStop(run: NewPendingStop): void {
+    const latestDeadline = createDeadline(MAX_RUN_MS);
     add({ ...run, hasFailed: true, isIdleReported: getRemainingMs(run.deadline) === 0 }, (nodeId) => {
-      expiryTimers.set(nodeId, setTimeout(() => removeStop(nodeId), MAX_RUN_MS));
+      expiryTimers.set(nodeId, setTimeout(() => removeStop(nodeId), getRemainingMs(latestDeadline)));
       updateStop(nodeId, { isIdleReported: true });
     });
   }
