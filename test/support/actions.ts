@@ -1,8 +1,10 @@
+import type { Role } from 'react-native';
 import type { Simulation } from '../../dev/fakes/create-simulation';
 import type { LifecycleState } from '@/services/app-lifecycle';
 import type { BluetoothState } from '@/services/bluetooth-adapter';
 import type { SpeechEvent } from '@/services/speech-recognizer';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { getButton } from './queries';
 import { advanceTime, simulateEvent } from './time';
 
@@ -14,8 +16,12 @@ export async function pressButton(name: string | RegExp) {
   await simulateEvent(() => fireEvent.press(getButton(name)));
 }
 
-export async function pressControl(role: 'tab' | 'radio' | 'switch' | 'checkbox', name: string) {
+export async function pressControl(role: Role, name: string) {
   await simulateEvent(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export function pressTab(name: string) {
+  return pressControl(TAB_ROLE, name);
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -42,7 +42,10 @@ export function readStoredText({ storage, secureStorage }: Simulation) {
   return [...storage.items.values(), ...secureStorage.items.values()].join('\n');
 }
 
-/** Returns the `direction` style that `element` inherits. */
+/** Returns the `direction` style that `element` inherits. Yoga ignores it on a `display: contents` view. */
 export function getLayoutDirection(element: ReactTestInstance | null): string | undefined {
-  return element ? StyleSheet.flatten(element.props.style)?.direction ?? getLayoutDirection(element.parent) : undefined;
+  if (!element)
+    return undefined;
+  const { direction, display } = StyleSheet.flatten(element.props.style) ?? {};
+  return direction && display !== 'contents' ? direction : getLayoutDirection(element.parent);
 }

@@ -7,7 +7,10 @@ import { parseEvent } from '@/lib/gateway/frames';
 import { waitForResult } from '@/lib/wait-for-result';
 import { combineCleanups } from '@/services/emitter';
 
+/** How long an attempt waits for the device to appear. */
 const CONNECT_TIMEOUT_MS = 5000;
+/** Also covers service discovery, which can take seconds on a first connection. */
+const OPEN_TIMEOUT_MS = 15_000;
 /** Long enough to answer the system's pairing dialog. */
 const HANDSHAKE_TIMEOUT_MS = 30_000;
 const INFO_RETRY_DELAY_MS = 1000;
@@ -30,7 +33,7 @@ type Attempt = {
 };
 
 async function openLink({ link, bleDeviceId, signal }: Attempt): Promise<ConnectionFailure | 'open'> {
-  const result = await waitForResult<ConnectionFailure | 'open'>(CONNECT_TIMEOUT_MS, signal, (reportResult) => {
+  const result = await waitForResult<ConnectionFailure | 'open'>(OPEN_TIMEOUT_MS, signal, (reportResult) => {
     link.connect(bleDeviceId, CONNECT_TIMEOUT_MS).then(
       () => reportResult('open'),
       (error: LinkError) => reportResult(LINK_FAILURES[error.code] ?? 'unreachable'),

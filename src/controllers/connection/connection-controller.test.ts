@@ -73,6 +73,17 @@ describe('link loss', () => {
     expect(app.link.overlappingConnectCount).toBe(0);
   });
 
+  it('lets an attempt finish whose service discovery takes 8 s', async () => {
+    const app = await startControllers();
+    const connect = app.link.connect.bind(app.link);
+    app.link.connect = (...args) => connect(...args).then(() => new Promise(resolve => setTimeout(resolve, 8000)));
+
+    app.gateway.dropLink();
+    await jest.advanceTimersByTimeAsync(8000 + LAUNCH_MS);
+
+    expect(getStatus(app)).toBe('connected');
+  });
+
   it('connects on Retry', async () => {
     const app = await startWithOutage(61_000);
     app.gateway.setReachable(true);
