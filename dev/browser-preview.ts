@@ -17,6 +17,8 @@ const PREVIEW_STYLES = `
   * { scrollbar-width: none; }
   input { outline: none; }
   [dir='rtl'] :is(.text-left, input) { text-align: right !important; }
+  [dir='rtl'] input:placeholder-shown { direction: rtl; }
+  body:has([data-testid='phone-frame']) > [style*='safe-area-inset'] { padding: 20px 0 12px !important; }
   [aria-hidden='true'].opacity-0 * { visibility: hidden !important; }
   .pointer-events-none * { pointer-events: none !important; }
   [data-testid^='list-pad'], [role='slider'] { touch-action: pan-y !important; }

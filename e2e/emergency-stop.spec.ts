@@ -31,3 +31,15 @@ for (const { name, viewport, fontScale } of LAYOUTS) {
     expect(y + height).toBeLessThan((await page.getByRole('tab', { name: 'Settings' }).boundingBox()).y);
   });
 }
+
+test('is not covered by the toast of a failed run on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openScenario('configured');
+  await page.getByTestId('card-N3').scrollIntoViewIfNeeded();
+  await app.simulate(simulator => simulator.setGatewayResponsive(false));
+
+  await app.sayPhrase('open the sofa');
+
+  const toast = await page.getByRole('alert').filter({ hasText: 'Not delivered' }).boundingBox();
+  expect((await app.getButton('motion.emergencyStop').boundingBox()).y).toBeGreaterThan(toast.y + toast.height);
+});

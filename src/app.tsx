@@ -45,9 +45,15 @@ export function App({ services }: { services: Services }): ReactNode {
       SplashScreen.hide();
   }, [isReady]);
 
-  function resetData(): void {
-    eraseRecords(services);
+  function resetData(): boolean {
+    try {
+      eraseRecords(services);
+    }
+    catch {
+      return false;
+    }
     reloadData();
+    return true;
   }
 
   return isReady && (

@@ -45,7 +45,7 @@ export function PreviewShell({ children, ...props }: PropsWithChildren<PanelProp
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   return (
     <View style={isWide ? styles.wideShell : styles.narrowShell}>
-      <View style={isWide ? styles.phoneFrame : styles.fill}>{children}</View>
+      <View testID={isWide ? 'phone-frame' : undefined} style={isWide ? styles.phoneFrame : styles.fill}>{children}</View>
       <Panel isWide={isWide} {...props} />
     </View>
   );

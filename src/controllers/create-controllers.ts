@@ -83,6 +83,7 @@ export function createControllers(services: Services): Controllers {
     lock.handleLifecycleChange(state);
     // The connection controller disconnects on this change, after the `stop` above.
     stores.system.setState({
+      isInactive: state !== 'active' && !prompts.isOpen(),
       isInBackground: state === 'background' && !prompts.isOpen(),
       deviceLanguage: findSupportedLanguage(services.localization.getDeviceLanguageCodes()),
     });

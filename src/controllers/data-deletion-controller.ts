@@ -6,6 +6,8 @@ import { createDefaultSettings } from '@/stores/create-stores';
 export type DataDeletionController = {
   /** Sends the queued deletion requests. Resolves with `true` if none remains. */
   sendQueuedRequests: () => Promise<boolean>;
+  /** Returns `false` if a write failed. */
+  resetLocalData: () => boolean;
   /** Resets all local data at once, then sends the deletion request and reports its outcome in a toast. */
   deleteData: () => Promise<void>;
 };
@@ -52,5 +54,5 @@ export function createDataDeletionController(
       stores.toast.show('deletionLocalOnly');
   }
 
-  return { sendQueuedRequests, deleteData };
+  return { sendQueuedRequests, resetLocalData, deleteData };
 }

@@ -15,7 +15,7 @@ const LOCKOUT_MS = 30_000;
 const BACKGROUND_LOCK_DELAY_MS = 60_000;
 
 /** `blocked`: the PIN was not checked, because of a lockout, a running check or an unreadable record. */
-export type PinResult = 'correct' | 'wrong' | 'blocked';
+type PinResult = 'correct' | 'wrong' | 'blocked';
 
 export type LockController = {
   start: () => Unsubscribe;

@@ -42,7 +42,8 @@ export function RootNavigator(): ReactNode {
   return (
     <SheetProvider>
       <NavigationContainer direction={direction} theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {/* A back swipe from anywhere on the screen would compete with the pads and the slider. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
           {isWizardOpen
             ? <Stack.Screen name="Setup" component={SetupScreen} />
             : (

@@ -4,6 +4,7 @@ import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { BottomFade } from '@/components/ui/bottom-fade';
 import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
@@ -43,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               return (
                 <Pressable
                   key={name}
-                  role="tab"
+                  role={TAB_ROLE}
                   aria-selected={index === state.index}
                   className="min-h-14 flex-1 items-center justify-center py-1 active:opacity-60"
                   onPress={() => navigation.navigate(name)}

@@ -23,9 +23,11 @@ import { deletionQueueRecord, FORMAT_VERSION, furnitureRecord, runsRecord, setti
 import { INITIAL_SETUP_STATE } from './setup-state';
 import { createToastStore } from './toast-store';
 
+/** Both flags stay `false` while a system prompt that the app opened is in front. */
 type SystemState = {
   deviceLanguage: Language;
-  /** `false` while a system prompt that the app opened is in front, which Android also reports as background. */
+  /** Includes the background. */
+  isInactive: boolean;
   isInBackground: boolean;
 };
 
@@ -79,6 +81,7 @@ export function createStores({ storage, crypto, localization, lifecycle }: Servi
     deletionQueue: createPersistedStore(storage, deletionQueueRecord, { version: FORMAT_VERSION, installIds: [] }),
     system: createStore<SystemState>(() => ({
       deviceLanguage: findSupportedLanguage(localization.getDeviceLanguageCodes()),
+      isInactive: lifecycle.getState() !== 'active',
       isInBackground: lifecycle.getState() === 'background',
     })),
     bluetoothAccess: createStore<BluetoothAccessState>(() => ({ adapterState: 'unknown', permission: 'unknown' })),

@@ -1,7 +1,7 @@
 import type { Deadline } from '@/lib/time';
 import type { SpeechErrorCode } from '@/services/speech-recognizer';
 
-export type RecognitionFailure = Exclude<SpeechErrorCode, 'permissionDenied'> | 'truncated' | 'noMatch' | 'stopWord' | 'ambiguous';
+type RecognitionFailure = Exclude<SpeechErrorCode, 'permissionDenied'> | 'truncated' | 'noMatch' | 'stopWord' | 'ambiguous';
 
 export type OverlayPhase
   = | { name: 'explanation' }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Uniwind } from 'uniwind';
 import { createI18n } from '@/lib/i18n/create-i18n';
-import { enterText, enterWrongPins, openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase } from '../support/actions';
+import { enterText, enterWrongPins, openEditor, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase } from '../support/actions';
 import { holdPad, touchEmergencyStop } from '../support/gestures';
 import { getButton, getGatewayChip, getHeading, getLayoutDirection, queryButton, readStoredFurniture, withinCard } from '../support/queries';
 import { renderApp, renderScenario, restartApp } from '../support/render-app';
@@ -78,7 +78,7 @@ describe('acceptance checks', () => {
     await renderScenario('empty');
     expect(getHeading('No furniture yet')).toBeOnTheScreen();
 
-    await pressControl('tab', 'Add Device');
+    await pressTab('Add Device');
     await advanceTime(500);
     await pressButton('Motor board N2');
     await enterText('Nickname', 'Window Seat');
@@ -129,11 +129,11 @@ describe('acceptance checks', () => {
   it('9: with the language set to Arabic, the Device List is in Arabic and right-to-left', async () => {
     const devicesTitle = createI18n('ar').t('tabs.Devices');
     const { phone } = await renderScenario('configured');
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Language');
     await pressControl('radio', 'العربية');
 
-    await pressControl('tab', devicesTitle);
+    await pressTab(devicesTitle);
 
     expect(getHeading(devicesTitle)).toHaveTextContent(/^\p{Script=Arabic}+$/u);
     expect(getLayoutDirection(getHeading(devicesTitle))).toBe('rtl');
@@ -142,7 +142,7 @@ describe('acceptance checks', () => {
 
   it('10: the dark theme persists through a restart', async () => {
     const simulation = await renderScenario('configured');
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Theme');
     await pressControl('radio', 'Dark');
 

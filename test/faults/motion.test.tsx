@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase, scrollDeviceList } from '../support/actions';
+import { openEditor, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, scrollDeviceList } from '../support/actions';
 import { holdPad, touchEmergencyStop } from '../support/gestures';
 import { getButton, queryButton } from '../support/queries';
 import { renderRunningApp, renderScenario } from '../support/render-app';
@@ -85,7 +85,7 @@ describe('motion faults', () => {
   });
 
   it.each([
-    ['unmounted', () => pressControl('tab', 'Add Device')],
+    ['unmounted', () => pressTab('Add Device')],
     ['disabled', gateway => gateway.setNodeOnline('N1', false)],
     ['scrolled', () => scrollDeviceList()],
   ])('sends stop when the pad is %s during a hold', async (_cause, interruptHold) => {

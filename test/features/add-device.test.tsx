@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase, setGatewayReachable } from '../support/actions';
+import { enterText, openEditor, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, setGatewayReachable } from '../support/actions';
 import { holdPad } from '../support/gestures';
 import { getButton, getHeading } from '../support/queries';
 import { renderApp, renderScenario } from '../support/render-app';
@@ -8,7 +8,7 @@ import { advanceTime } from '../support/time';
 import { SEARCH_MS } from '../support/wizard';
 
 async function openAddDevice() {
-  await pressControl('tab', 'Add Device');
+  await pressTab('Add Device');
   await advanceTime(SEARCH_MS);
 }
 
@@ -33,7 +33,7 @@ describe('node discovery', () => {
   it('reports no result after 20 s, and finds a new node on "Search again"', async () => {
     const { gateway } = await renderScenario('configured');
     gateway.setNodeCount(3);
-    await pressControl('tab', 'Add Device');
+    await pressTab('Add Device');
     await advanceTime(20_000);
     expect(getHeading('No new furniture found')).toBeOnTheScreen();
 
@@ -48,7 +48,7 @@ describe('node discovery', () => {
     const { gateway } = await renderScenario('empty');
     gateway.setNodeCount(101);
 
-    await pressControl('tab', 'Add Device');
+    await pressTab('Add Device');
     await advanceTime(6000);
 
     expect(screen.getAllByText(/^Motor board/)).toHaveLength(100);

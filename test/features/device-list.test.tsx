@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, RESPONSE_MS, setAppState, setGatewayReachable } from '../support/actions';
+import { pressButton, pressTab, RESPONSE_MS, setAppState, setGatewayReachable } from '../support/actions';
 import { holdPad } from '../support/gestures';
 import { getButton, getGatewayChip, getHeading, readStoredFurniture, withinCard } from '../support/queries';
 import { mountApp, renderApp, renderScenario } from '../support/render-app';
@@ -140,7 +140,7 @@ describe('hold pads', () => {
   it.each([
     ['the finger leaves the pad', ({ touch }) => touch.cancel()],
     ['another screen opens', () => pressButton('Reading Chair')],
-    ['another tab opens', () => pressControl('tab', 'Settings')],
+    ['another tab opens', () => pressTab('Settings')],
     ['the app becomes inactive', ({ simulation }) => setAppState(simulation, 'inactive')],
     ['the app enters the background', ({ simulation }) => setAppState(simulation, 'background')],
   ])('stops the motor when %s', async (_cause, interruptHold) => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { TEST_PIN } from '../../dev/scenarios';
-import { enterPin, enterText, enterWrongPins, openEditor, pressButton, pressControl, pressDigits, setAppState, suspendApp } from '../support/actions';
+import { enterPin, enterText, enterWrongPins, openEditor, pressButton, pressControl, pressDigits, pressTab, setAppState, suspendApp } from '../support/actions';
 import { pressAndroidBack } from '../support/back-button';
 import { getButton, getHeading, queryButton, readStoredSettings, readStoredText } from '../support/queries';
 import { mountApp, renderApp, renderScenario, restartApp } from '../support/render-app';
@@ -15,7 +16,7 @@ async function renderUnlockedApp() {
 }
 
 async function togglePinLock() {
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressControl('switch', 'PIN lock');
 }
 
@@ -65,24 +66,24 @@ describe('relocking', () => {
     expect(getHeading('Devices')).toBeOnTheScreen();
   });
 
-  it('hides the content while the app is in the background', async () => {
+  it.each(['inactive', 'background'] as const)('hides the content in the %s state', async (state) => {
     const simulation = await renderUnlockedApp();
 
-    await setAppState(simulation, 'background');
+    await setAppState(simulation, state);
 
     expect(screen.queryByText('Corner Sofa')).not.toBeOnTheScreen();
   });
 
   it('locks after 60 s above an open sheet, with nothing behind it reachable', async () => {
     const simulation = await renderUnlockedApp();
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Forget gateway');
 
     await suspendApp(simulation, 60_000);
 
     expect(screen.getByRole('heading')).toHaveTextContent('Enter your PIN');
     expect(queryButton('Forget')).not.toBeOnTheScreen();
-    expect(screen.queryAllByRole('tab')).toHaveLength(0);
+    expect(screen.queryAllByRole(TAB_ROLE, { name: /Devices|Settings/ })).toHaveLength(0);
   });
 
   it('exits on Android back, and keeps the hidden form with its input', async () => {
@@ -147,7 +148,7 @@ describe('lock settings', () => {
 
   it('changes the PIN after the current one is entered', async () => {
     const simulation = await renderUnlockedApp();
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Change PIN');
 
     await enterPin(TEST_PIN);

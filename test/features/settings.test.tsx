@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { TEST_PIN } from '../../dev/scenarios';
-import { enterPin, enterText, pressButton, pressControl, RESPONSE_MS, sayPhrase, setGatewayReachable } from '../support/actions';
+import { enterPin, enterText, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, setGatewayReachable } from '../support/actions';
 import { getButton, getHeading, getLayoutDirection, readStoredFurniture, readStoredSettings, readStoredText } from '../support/queries';
 import { closeApp, mountApp, renderApp, renderScenario, restartApp } from '../support/render-app';
 import { createScenario } from '../support/start-controllers';
@@ -8,7 +9,7 @@ import { advanceTime } from '../support/time';
 
 async function renderSettings(simulation = createScenario('configured')) {
   await renderApp(simulation);
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   return simulation;
 }
 
@@ -35,7 +36,7 @@ describe('language', () => {
     expect(getHeading('Einstellungen')).toBeOnTheScreen();
     await restartApp(simulation);
 
-    expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Einstellungen' })).toBeOnTheScreen();
   });
 
   it.each([
@@ -47,7 +48,7 @@ describe('language', () => {
 
     await mountApp(simulation);
 
-    expect(screen.getByRole('tab', { name: expectedTabName })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: expectedTabName })).toBeOnTheScreen();
   });
 
   it('keeps the PIN keys left-to-right in Arabic', async () => {
@@ -62,7 +63,7 @@ describe('language', () => {
     await pressButton('Speech language');
     await pressControl('radio', 'Français');
 
-    await pressControl('tab', 'Devices');
+    await pressTab('Devices');
     await pressButton('Voice command');
 
     expect(speech.lastOptions.locale).toBe('fr-FR');
@@ -107,6 +108,17 @@ describe('gateway', () => {
     expect(screen.getByLabelText('Gateway nickname')).toHaveDisplayValue('Lounge');
   });
 
+  it('keeps a typed nickname when closing its sheet is not confirmed', async () => {
+    await renderSettings();
+    await pressButton('Living room');
+    await enterText('Gateway nickname', 'Lounge');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Gateway nickname')).toHaveDisplayValue('Lounge');
+  });
+
   it('is forgotten with its nodes and its connection, and the wizard opens', async () => {
     const simulation = await renderSettings();
 
@@ -126,7 +138,7 @@ describe('usage analytics', () => {
     const { installId } = readStoredSettings(simulation);
 
     await pressControl('switch', 'Usage analytics');
-    await pressControl('tab', 'Devices');
+    await pressTab('Devices');
     await sayPhrase(simulation, 'open the sofa');
 
     expect(simulation.monitor.calls).toEqual([{ method: 'track', event: { installId, name: 'run_started' } }]);
@@ -137,7 +149,7 @@ describe('data deletion', () => {
   it('leaves no nickname, phrase, gateway ID or PIN record in either store', async () => {
     const simulation = await renderScenario('locked');
     await enterPin(TEST_PIN);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     await requestDeletion();
     await closeApp();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { emitSpeechEvent, pressButton, pressControl, RESPONSE_MS, sayPhrase, setGatewayReachable, speakText, suspendApp } from '../support/actions';
+import { TAB_ROLE } from '@/components/ui/accessibility';
+import { emitSpeechEvent, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, setGatewayReachable, speakText, suspendApp } from '../support/actions';
 import { pressAndroidBack } from '../support/back-button';
 import { getButton, getHeading, queryButton, withinCard } from '../support/queries';
 import { renderRunningApp, renderScenario } from '../support/render-app';
@@ -83,7 +84,7 @@ describe('listening', () => {
 
   it('shows the running card when it was started from Add Device', async () => {
     const simulation = await renderScenario('configured');
-    await pressControl('tab', 'Add Device');
+    await pressTab('Add Device');
 
     await sayPhrase(simulation, 'open the sofa');
 
@@ -166,7 +167,7 @@ describe('outcomes without motion', () => {
 
     await pressButton('Add furniture');
 
-    expect(screen.getByRole('tab', { name: 'Add Device' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Add Device' })).toBeSelected();
   });
 });
 
@@ -182,9 +183,9 @@ describe('spoken stop', () => {
 
   it('stops the motor once it is turned on in Settings', async () => {
     const simulation = await renderScenario('configured');
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressControl('switch', 'Spoken stop');
-    await pressControl('tab', 'Devices');
+    await pressTab('Devices');
     await sayPhrase(simulation, 'open the sofa');
     expect(withinCard('N1').getByText(SPOKEN_STOP_HINT)).toBeOnTheScreen();
 

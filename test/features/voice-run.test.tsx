@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_PIN } from '../../dev/scenarios';
-import { enterPin, openEditor, pressButton, pressControl, RESPONSE_MS, sayPhrase, setAppState, setGatewayReachable } from '../support/actions';
+import { enterPin, openEditor, pressButton, pressTab, RESPONSE_MS, sayPhrase, setAppState, setGatewayReachable } from '../support/actions';
 import { holdPad, touchEmergencyStop } from '../support/gestures';
 import { getHeading, withinCard } from '../support/queries';
 import { crashApp, renderApp, renderRunningApp, renderScenario, restartApp } from '../support/render-app';
@@ -40,8 +40,8 @@ describe('running card', () => {
   });
 
   it.each([
-    ['opens Settings', () => pressControl('tab', 'Settings'), /^You left the list/],
-    ['opens Add Device', () => pressControl('tab', 'Add Device'), /^You left the list/],
+    ['opens Settings', () => pressTab('Settings'), /^You left the list/],
+    ['opens Add Device', () => pressTab('Add Device'), /^You left the list/],
     ['opens Device Control', () => pressButton('Corner Sofa'), /^You left the list/],
     ['taps the microphone', () => pressButton('Voice command'), /while Divan listens/],
   ])('stops the run with a toast when the user %s', async (_action, leaveCard, expectedReason) => {
@@ -164,8 +164,8 @@ describe('pending stop', () => {
 
   it.each([
     ['Delete', () => openEditor('Corner Sofa')],
-    ['Forget gateway', () => pressControl('tab', 'Settings')],
-    ['Request data deletion', () => pressControl('tab', 'Settings')],
+    ['Forget gateway', () => pressTab('Settings')],
+    ['Request data deletion', () => pressTab('Settings')],
   ])('adds a warning to the confirmation of "%s" while it lasts', async (buttonName, openScreen) => {
     const simulation = await renderPendingStop();
     await openScreen();

@@ -24,20 +24,19 @@ type Props = {
   exitAction?: ReactNode;
 };
 
-/** The body and footer of a screen that scans for gateways, while it is mounted and the app is in the foreground. */
+/** The body and footer of a screen that scans for gateways while it is mounted. */
 export function GatewayScan({ onSelect, exitAction }: Props): ReactNode {
   const { t } = useTranslation();
   const { scan } = useControllers();
   const isReady = useAppStore('bluetoothAccess', isBluetoothReady);
-  const isInBackground = useAppStore('system', system => system.isInBackground);
   const { status, deadline, gateways } = useAppStore('scan', state => state);
 
   useLayoutEffect(() => {
-    if (!isReady || isInBackground)
+    if (!isReady)
       return;
     scan.startScan();
     return scan.stopScan;
-  }, [scan, isReady, isInBackground]);
+  }, [scan, isReady]);
 
   if (!isReady) {
     return (

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import type { IconName } from '../ui/icons';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/button';
 import { ConfirmationSheet } from '../ui/confirmation-sheet';
@@ -8,6 +9,7 @@ import { IconHalo } from '../ui/icon-halo';
 import { Message } from '../ui/message';
 import { Screen, ScreenBody, ScreenFooter } from '../ui/screen';
 import { SheetProvider } from '../ui/sheet-provider';
+import { Text } from '../ui/text';
 import { useSheet } from '../ui/use-sheet';
 
 type Failure = { icon: IconName; textKey: 'recovery.unexpected' | 'recovery.unreadable' | 'lock.unreadable' };
@@ -37,15 +39,21 @@ export function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): Re
   );
 }
 
-export function UnreadableDataScreen(
-  { onRetry, onReset, ...failure }: Failure & { onRetry: () => void; onReset: () => void },
-): ReactNode {
+type UnreadableDataProps = Failure & {
+  onRetry: () => void;
+  /** Returns `false` if the storage could not be written. */
+  onReset: () => boolean;
+};
+
+export function UnreadableDataScreen({ onRetry, onReset, ...failure }: UnreadableDataProps): ReactNode {
   const { t } = useTranslation();
   const [resetSheet, openResetSheet] = useSheet();
+  const [hasResetFailed, setHasResetFailed] = useState(false);
 
   return (
     <SheetProvider>
       <FailureScreen {...failure}>
+        {hasResetFailed && <Text role="alert" color="error" className="pb-2 text-center">{t('toast.saveFailed.body')}</Text>}
         <Button label={t('common.retry')} onPress={onRetry} />
         <Button variant="destructiveLink" size="small" label={t('recovery.reset.action')} onPress={openResetSheet} />
       </FailureScreen>
@@ -55,7 +63,7 @@ export function UnreadableDataScreen(
         title={t('recovery.reset.title')}
         body={t('recovery.reset.body')}
         confirmLabel={t('recovery.reset.confirm')}
-        onConfirm={onReset}
+        onConfirm={() => setHasResetFailed(!onReset())}
       />
     </SheetProvider>
   );

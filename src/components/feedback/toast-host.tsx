@@ -63,9 +63,9 @@ export function ToastHost(): ReactNode {
   const flashMessageRef = useRef<FlashMessage>(null);
   // A toast waits while it could cover emergency stop, and while the user cannot see it.
   const isRunning = useAppStore('motion', motion => motion.activeMotion?.kind === 'run');
-  const isInBackground = useAppStore('system', system => system.isInBackground);
+  const isInactive = useAppStore('system', system => system.isInactive);
   const isLocked = useAppStore('lock', lock => lock.status !== 'unlocked');
-  const toast = useAppStore('toast', state => isRunning || isInBackground || isLocked ? null : state.toast);
+  const toast = useAppStore('toast', state => isRunning || isInactive || isLocked ? null : state.toast);
 
   useEffect(() => {
     if (!toast)

@@ -10,6 +10,7 @@ import { tv } from 'tailwind-variants';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useNodeAvailability } from '@/hooks/use-availability';
 import { useControllers } from '@/hooks/use-controllers';
+import { declareActions } from '../ui/accessibility';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
@@ -17,7 +18,6 @@ import { Text } from '../ui/text';
 const LIST_ACTIVATION_DELAY_MS = 120;
 /** Larger than any pad, so that only leaving the pad cancels a hold. */
 const MAX_DRIFT_DISTANCE = 10_000;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 const padStyle = tv({
   base: 'grow items-center justify-center p-2',
@@ -74,7 +74,7 @@ export function HoldPad({ node, direction, size }: { node: PadNode; direction: D
         aria-disabled={isDisabled}
         aria-busy={isHeld}
         accessibilityHint={t('motion.padHint')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={declareActions('activate')}
         className={padStyle({ size, isHeld, isDisabled })}
         // TalkBack sends the action, and VoiceOver the tap.
         onAccessibilityAction={() => pressPad(motion.startStep)}

@@ -23,6 +23,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -51,6 +52,7 @@ export const ICONS = {
   chevron: ChevronRight,
   close: X,
   deleteDigit: Delete,
+  edit: Pencil,
   emergencyStop: OctagonAlert,
   forward: ChevronsUp,
   gateway: Router,

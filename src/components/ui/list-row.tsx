@@ -35,22 +35,27 @@ type RowContent = {
   isDestructive?: boolean;
 };
 
-function RowText({ icon, title, maxTitleLineCount, description, value, isDestructive }: RowContent): ReactNode {
+/** `children` is a control at the end of the title's line. */
+function RowText(props: PropsWithChildren<RowContent>): ReactNode {
+  const { icon, title, maxTitleLineCount, description, value, isDestructive, children } = props;
   return (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent'} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text
-            variant="label"
-            weight="medium"
-            color={isDestructive ? 'error' : 'foreground'}
-            numberOfLines={maxTitleLineCount}
-            className="shrink"
-          >
-            {title}
-          </Text>
-          {value !== undefined && <Text weight="medium" color="muted" className="shrink">{value}</Text>}
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text
+              variant="label"
+              weight="medium"
+              color={isDestructive ? 'error' : 'foreground'}
+              numberOfLines={maxTitleLineCount}
+              className="shrink"
+            >
+              {title}
+            </Text>
+            {value !== undefined && <Text weight="medium" color="muted" className="shrink">{value}</Text>}
+          </View>
+          {children}
         </View>
         {description !== undefined && <Text variant="caption" color="muted">{description}</Text>}
       </View>
@@ -86,12 +91,13 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       accessibilityHint={content.description}
       onPress={() => onChange(!isOn)}
     >
-      <RowText {...content} />
-      <View className={`rounded-full p-0.75 ${isOn ? 'bg-accent-strong' : 'bg-track'}`}>
-        <View className="h-6 w-12">
-          <SlidingIndicator selectedIndex={isOn ? 1 : 0} itemCount={2} className="rounded-full bg-white shadow-sm" />
+      <RowText {...content}>
+        <View className={`rounded-full p-0.75 ${isOn ? 'bg-accent-strong' : 'bg-track'}`}>
+          <View className="h-6 w-12">
+            <SlidingIndicator selectedIndex={isOn ? 1 : 0} itemCount={2} className="rounded-full bg-white shadow-sm" />
+          </View>
         </View>
-      </View>
+      </RowText>
     </PressableRow>
   );
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -36,23 +37,21 @@ export function ScreenHeader({ title, onBack, action, children }: HeaderProps): 
     <View className="flex-row items-center gap-2 px-4 py-2">
       <View className="size-12">{onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}</View>
       <View className="flex-1">
-        {children ?? <Text variant="cardTitle" role="heading" numberOfLines={2} className="text-center">{title}</Text>}
+        {children ?? <Text variant="cardTitle" role="heading" numberOfLines={3} className="text-center">{title}</Text>}
       </View>
       <View className="min-w-12">{action}</View>
     </View>
   );
 }
 
-type BodyProps = PropsWithChildren<{ className?: string; onScroll?: () => void }>;
-
 /** The scrolling part of a screen. It keeps the focused field above the keyboard. */
-export function ScreenBody({ className, onScroll, children }: BodyProps): ReactNode {
+export function ScreenBody({ className, children, ...scrollViewProps }: ScrollViewProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
-      onScroll={onScroll}
+      {...scrollViewProps}
     >
       <View className={cn('grow gap-3 px-4 pt-2 pb-4', className)}>{children}</View>
     </KeyboardAwareScrollView>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { TAB_ROLE } from './accessibility';
 import { SlidingIndicator } from './sliding-indicator';
 import { Text } from './text';
 
@@ -23,7 +24,7 @@ export function SegmentedControl<Value extends string>({ itemRole, label, option
         {options.map((option, index) => (
           <Pressable
             key={option.value}
-            role={itemRole}
+            role={isTabList ? TAB_ROLE : 'radio'}
             aria-selected={isTabList ? index === selectedIndex : undefined}
             aria-checked={isTabList ? undefined : index === selectedIndex}
             className="min-h-12 flex-1 justify-center p-1 active:opacity-70"

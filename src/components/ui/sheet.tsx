@@ -15,7 +15,7 @@ const EDGE_MARGIN = 12;
 
 export type SheetState = { isOpen: boolean; onClose: () => void };
 
-type Props = PropsWithChildren<SheetState & { label: string }>;
+type Props = PropsWithChildren<SheetState & { label: string; hasTextField?: boolean }>;
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
@@ -29,9 +29,9 @@ function SheetHandle(): ReactNode {
   return <View className="items-center py-3"><View className="h-1 w-12 rounded-full bg-track" /></View>;
 }
 
-function SheetSurface({ isOpen, onClose, label, children }: Props): ReactNode {
+function SheetSurface({ isOpen, onClose, label, hasTextField, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const keyboardHeight = useKeyboardState(keyboard => hasTextField ? keyboard.height : 0);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
@@ -65,6 +65,7 @@ function SheetSurface({ isOpen, onClose, label, children }: Props): ReactNode {
           <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={label}
             className="w-full max-w-xl gap-3 self-center px-5 pt-2"
             style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + EDGE_MARGIN }}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { useIsRightToLeft } from '@/lib/i18n/use-language';
+import { declareActions } from './accessibility';
 
 const THUMB_SIZE = 28;
 /** A shorter horizontal drag leaves the touch to the surrounding scroll view. */
@@ -37,7 +38,7 @@ export function Slider({ label, value, valueText, min, max, onChange }: Props): 
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={declareActions('increment', 'decrement')}
         className="h-12 flex-row items-center"
         onAccessibilityAction={event => selectValue(value + (event.nativeEvent.actionName === 'increment' ? 1 : -1))}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}

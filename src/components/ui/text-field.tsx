@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { Platform, Pressable, TextInput, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { useLanguage } from '@/lib/i18n/use-language';
 import { getFontFamily, MAX_FONT_SCALE } from './fonts';
@@ -46,7 +46,10 @@ export function TextField({ ref, label, error, errorDetail, accessory, ...inputP
             enterKeyHint="done"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.muted}
-            selectionColor={colors['accent-strong']}
+            cursorColor={colors['accent-text']}
+            selectionHandleColor={colors['accent-text']}
+            // Android paints the highlight with this color as it is, and iOS adds its own transparency.
+            selectionColor={Platform.OS === 'android' ? `${colors['accent-strong']}55` : colors['accent-text']}
             className="min-h-6 p-0 text-(length:--text-base) text-foreground ios:text-left"
             style={{ fontFamily: getFontFamily(language, inputProps.value ? 'medium' : 'regular') }}
             onFocus={() => setIsFocused(true)}

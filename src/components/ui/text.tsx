@@ -33,6 +33,8 @@ const textStyle = tv({
       'error': 'text-error',
       'on-emergency': 'text-on-emergency',
     },
+    // Phones clip the marks above and below Arabic letters at the line box.
+    isArabic: { true: 'leading-[1.65]' },
     isTight: { true: 'tracking-[-0.5px]' },
   },
 });
@@ -61,13 +63,14 @@ export function Text({ variant = 'body', color = 'foreground', weight, language,
   const appLanguage = useLanguage();
   const textLanguage = language ?? appLanguage;
   const fontWeight = weight ?? DEFAULT_WEIGHTS[variant];
+  const isArabic = textLanguage === 'ar';
   // Letter spacing would break the joins of Arabic script.
-  const isTight = fontWeight === 'bold' && textLanguage !== 'ar';
+  const isTight = fontWeight === 'bold' && !isArabic;
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={textStyle({ variant, color, isTight, className })}
+      className={textStyle({ variant, color, isArabic, isTight, className })}
       style={{ fontFamily: getFontFamily(textLanguage, fontWeight) }}
       {...props}
     />

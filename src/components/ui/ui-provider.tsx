@@ -5,8 +5,9 @@ import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { LayoutDirection, useCSSVariable, useUniwind } from 'uniwind';
+import { useCSSVariable, useUniwind } from 'uniwind';
 import { useIsRightToLeft } from '@/lib/i18n/use-language';
+import { DirectionView } from './direction-view';
 import { COLOR_TOKENS, ThemeColorsContext } from './theme-colors';
 
 const COLOR_VARIABLES = COLOR_TOKENS.map(token => `--color-${token}`);
@@ -27,7 +28,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
         <KeyboardProvider>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
           <ThemeColorsContext value={colors}>
-            <LayoutDirection rtl={isRightToLeft}>{children}</LayoutDirection>
+            <DirectionView direction={isRightToLeft ? 'rtl' : 'ltr'} className="flex-1">{children}</DirectionView>
           </ThemeColorsContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -37,6 +37,7 @@ export type MotionController = {
   /** Returns `false` if the run was not started. */
   startRun: (node: FurnitureNode, direction: Direction) => boolean;
   pressEmergencyStop: (nodeId: string) => void;
+  ignorePresses: (durationMs: number) => void;
   stopHold: () => void;
   /** Ends the active motion. If that is a run, the toast `runToastKey` says why. */
   stopMotion: (runToastKey?: ToastKey) => void;
@@ -67,6 +68,10 @@ export function createMotionController(
       && stores.lock.getState().status === 'unlocked'
       && stores.connection.getState().status === 'connected'
       && !stores.nodeStatus.getState().offlineNodeIds.has(nodeId);
+  }
+
+  function ignorePresses(durationMs: number): void {
+    padGuardDeadline = Math.max(padGuardDeadline, createDeadline(durationMs));
   }
 
   function beginMotion(motion: Motion, command: Command, limitMs: number): void {
@@ -146,6 +151,7 @@ export function createMotionController(
     endMotion();
     if (!isActiveNode)
       pendingStops.resend(nodeId);
+    ignorePresses(PAD_GUARD_MS);
     haptics.play('emergencyStop');
     trackEvent(context, 'emergency_stop');
   }
@@ -176,7 +182,7 @@ export function createMotionController(
 
   function guardPads(state: MotionState, previousState: MotionState): void {
     if (selectEmergencyStopNodeIds(state).size < selectEmergencyStopNodeIds(previousState).size)
-      padGuardDeadline = createDeadline(PAD_GUARD_MS);
+      ignorePresses(PAD_GUARD_MS);
   }
 
   return {
@@ -196,6 +202,7 @@ export function createMotionController(
     startStep: (node, direction) => beginHold(node, direction, 'step'),
     startRun,
     pressEmergencyStop,
+    ignorePresses,
     stopHold() {
       if (getActiveMotion()?.kind === 'hold')
         endMotion();

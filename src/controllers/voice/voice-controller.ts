@@ -89,10 +89,14 @@ export function createVoiceController(
   }
 
   async function openOverlay(request: VoiceRequest, pendingPermission: Promise<PermissionStatus>): Promise<void> {
+    const wasRunning = stores.motion.getState().activeMotion?.kind === 'run';
     // The overlay would cover emergency stop.
-    motion.stopMotion('stoppedToListen');
+    motion.stopMotion();
     replaceRequest(request);
     const permission = await pendingPermission;
+    // An earlier toast would be announced into the opening microphone.
+    if (wasRunning)
+      stores.toast.show('stoppedToListen');
     if (request !== currentRequest)
       return;
     stores.voice.setState({ purpose: request.purpose, transcript: '' });

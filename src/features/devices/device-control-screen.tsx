@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GatewayChip } from '@/components/connection/gateway-chip';
 import { HoldPads } from '@/components/furniture/hold-pads';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/components/ui/screen';
@@ -35,7 +35,9 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
     <Screen>
       <ScreenHeader
         title={node.nickname}
-        action={<Button variant="secondary" size="small" label={t('devices.edit')} onPress={openEditor} />}
+        action={isCompact
+          ? <IconButton icon="edit" label={t('devices.edit')} onPress={openEditor} />
+          : <Button variant="secondary" size="small" label={t('devices.edit')} onPress={openEditor} />}
         onBack={navigation.goBack}
       />
       <ScreenBody>

@@ -20,17 +20,21 @@ import { FurnitureSection } from './components/furniture-section';
 
 export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Devices'>): ReactNode {
   const { t } = useTranslation();
-  const { motion, setup } = useControllers();
+  const { motion, setup, voice } = useControllers();
   const isCompact = useIsCompact();
   const hasGateway = useAppStore('furniture', furniture => furniture.gateway !== null);
   const { section } = route.params;
   const selectSection = (nextSection: DeviceListSection): void => navigation.setParams({ section: nextSection });
 
-  // A run lasts only while its emergency stop is visible.
-  useFocusEffect(useCallback(
-    () => section === 'furniture' ? () => motion.stopMotion('stoppedLeftList') : undefined,
-    [section, motion],
-  ));
+  // A run starts and lasts only while its emergency stop can be seen.
+  useFocusEffect(useCallback(() => {
+    if (section !== 'furniture')
+      return;
+    return () => {
+      voice.closeOverlay();
+      motion.stopMotion('stoppedLeftList');
+    };
+  }, [section, motion, voice]));
 
   return (
     <Screen hasTabBar>

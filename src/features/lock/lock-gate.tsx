@@ -19,7 +19,7 @@ function PrivacyCover(): ReactNode {
 export function LockGate({ children }: PropsWithChildren): ReactNode {
   const isLocked = useAppStore('lock', lock => lock.status !== 'unlocked');
   const isPinEnabled = useAppStore('settings', settings => settings.pinEnabled);
-  const isHidden = useAppStore('system', system => isLocked || (isPinEnabled && system.isInBackground));
+  const isHidden = useAppStore('system', system => isLocked || (isPinEnabled && system.isInactive));
   const [wasUnlocked, setWasUnlocked] = useState(false);
   if (!isLocked && !wasUnlocked)
     setWasUnlocked(true);

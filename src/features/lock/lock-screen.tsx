@@ -27,7 +27,12 @@ export function LockScreen(): ReactNode {
 
   if (isUnreadable) {
     return (
-      <UnreadableDataScreen icon="lock" textKey="lock.unreadable" onRetry={lock.loadRecord} onReset={dataDeletion.deleteData} />
+      <UnreadableDataScreen
+        icon="lock"
+        textKey="lock.unreadable"
+        onRetry={lock.loadRecord}
+        onReset={dataDeletion.resetLocalData}
+      />
     );
   }
 

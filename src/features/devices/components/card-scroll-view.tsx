@@ -4,7 +4,7 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useControllers } from '@/hooks/use-controllers';
+import { usePadScrollHandlers } from '@/hooks/use-pad-scroll-handlers';
 import { selectPriorityNodeId } from '@/stores/motion-state';
 import { PriorityCardContext } from './priority-card-context';
 
@@ -12,7 +12,7 @@ const CARD_MARGIN = 12;
 
 /** Scrolls the Device List. It brings a running card into view, and cannot be scrolled until the run ends. */
 export function CardScrollView({ children }: PropsWithChildren): ReactNode {
-  const { motion } = useControllers();
+  const scrollHandlers = usePadScrollHandlers();
   const tabBarHeight = useBottomTabBarHeight();
   const priorityNodeId = useAppStore('motion', selectPriorityNodeId);
   const isRunning = useAppStore('motion', state => state.activeMotion?.kind === 'run');
@@ -38,7 +38,7 @@ export function CardScrollView({ children }: PropsWithChildren): ReactNode {
   useEffect(revealPriorityCard, [revealPriorityCard, priorityNodeId, isRunning]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    motion.stopHold();
+    scrollHandlers.onScroll();
     scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     // A screen reader scrolls to its focus even when scrolling is disabled.
     if (isRunning)
@@ -52,6 +52,7 @@ export function CardScrollView({ children }: PropsWithChildren): ReactNode {
       scrollEnabled={!isRunning}
       scrollEventThrottle={16}
       contentContainerClassName="grow"
+      {...scrollHandlers}
       onScroll={handleScroll}
       onContentSizeChange={revealPriorityCard}
       onLayout={(event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height)}

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { CANVAS_STYLE } from '@/components/illustrations/drawing';
 import { FurnitureIllustration } from '@/components/illustrations/furniture-illustration';
 
-/** Draws the piece as large as the space that the screen's other content leaves. */
+const MIN_WIDTH = 90;
+
+/** Draws the piece as large as the screen's other content allows, or not at all. */
 export function FittedIllustration(props: ComponentProps<typeof FurnitureIllustration>): ReactNode {
   const [width, setWidth] = useState(0);
 
@@ -14,8 +16,8 @@ export function FittedIllustration(props: ComponentProps<typeof FurnitureIllustr
   }
 
   return (
-    <View className="min-h-16 grow items-center justify-center" onLayout={fitWidth}>
-      <View className="absolute" style={{ width }}><FurnitureIllustration {...props} /></View>
+    <View className="grow items-center justify-center" onLayout={fitWidth}>
+      {width >= MIN_WIDTH && <View className="absolute" style={{ width }}><FurnitureIllustration {...props} /></View>}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/card';
 import { ListGroup, SectionTitle, SwitchRow } from '@/components/ui/list-row';
 import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useControllers } from '@/hooks/use-controllers';
+import { usePadScrollHandlers } from '@/hooks/use-pad-scroll-handlers';
 import { DIRECTIONS } from '@/lib/furniture/model';
 import { useDiscardGuard } from '../hooks/use-discard-guard';
 import { useFurnitureForm } from '../hooks/use-furniture-form';
@@ -37,7 +37,7 @@ type Props = {
 export function FurnitureForm({ title, node, hasTestPads = false, exitAction, onSave, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { motion } = useControllers();
+  const scrollHandlers = usePadScrollHandlers();
   const { values, phraseErrors, isValid, hasChanges, setValue, setFurnitureType } = useFurnitureForm(node);
   const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 
@@ -54,7 +54,7 @@ export function FurnitureForm({ title, node, hasTestPads = false, exitAction, on
   return (
     <Screen>
       <ScreenHeader title={title} onBack={navigation.goBack} />
-      <ScreenBody onScroll={motion.stopHold}>
+      <ScreenBody {...scrollHandlers}>
         {hasTestPads && (
           <Card className="gap-3 p-3">
             <View className="gap-0.5 px-1">

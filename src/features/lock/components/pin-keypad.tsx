@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
-import { LayoutDirection } from 'uniwind';
 import { Icon } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { Text } from '@/components/ui/text';
@@ -51,21 +50,18 @@ export function PinKeypad({ isDisabled, canConfirm, onDigit, onDelete, onConfirm
     </Key>
   );
 
-  // A numeric keypad is not mirrored in right-to-left languages.
   return (
-    <LayoutDirection rtl={false}>
-      <View className={`items-center ${isCompact ? 'gap-2' : 'gap-4'}`}>
-        {DIGIT_ROWS.map(row => <View key={row} className="flex-row gap-6">{[...row].map(renderDigitKey)}</View>)}
-        <View className="flex-row gap-6">
-          <Key variant="plain" label={t('lock.deleteDigit')} isDisabled={isDisabled} onPress={onDelete}>
-            <Icon name="deleteDigit" size={28} />
-          </Key>
-          {renderDigitKey('0')}
-          <Key variant="primary" label={t('lock.confirm')} isDisabled={isDisabled || !canConfirm} onPress={onConfirm}>
-            <Icon name="check" color="on-accent" size={30} />
-          </Key>
-        </View>
+    <View className={`items-center ${isCompact ? 'gap-2' : 'gap-4'}`}>
+      {DIGIT_ROWS.map(row => <View key={row} className="flex-row gap-6">{[...row].map(renderDigitKey)}</View>)}
+      <View className="flex-row gap-6">
+        <Key variant="plain" label={t('lock.deleteDigit')} isDisabled={isDisabled} onPress={onDelete}>
+          <Icon name="deleteDigit" size={28} />
+        </Key>
+        {renderDigitKey('0')}
+        <Key variant="primary" label={t('lock.confirm')} isDisabled={isDisabled || !canConfirm} onPress={onConfirm}>
+          <Icon name="check" color="on-accent" size={30} />
+        </Key>
       </View>
-    </LayoutDirection>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { DirectionView } from '@/components/ui/direction-view';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useIsCompact } from '@/components/ui/use-is-compact';
@@ -45,21 +46,24 @@ export function PinPrompt({ step, error, isDisabled = false, onSubmit }: Props):
         <Text
           color={hasError ? 'error' : 'muted'}
           weight={hasError ? 'semibold' : 'regular'}
-          className="text-center tabular-nums"
+          className={`text-center ${isDisabled ? 'tabular-nums' : ''}`}
         >
           {hasError ? error : t(`lock.steps.${step}.body`)}
         </Text>
       </View>
-      <View accessible role="img" aria-label={t('lock.digitCount', { count: pin.length })} className="flex-row gap-3.5 pb-3">
-        {dotIndexes.map(dotIndex => <View key={dotIndex} className={dotStyle({ hasError, isFilled: dotIndex < pin.length })} />)}
-      </View>
-      <PinKeypad
-        isDisabled={isDisabled}
-        canConfirm={pin.length >= MIN_PIN_LENGTH}
-        onDigit={digit => setPin(digits => `${digits}${digit}`.slice(0, MAX_PIN_LENGTH))}
-        onDelete={() => setPin(digits => digits.slice(0, -1))}
-        onConfirm={submitPin}
-      />
+      {/* Digits and their keypad are not mirrored in right-to-left languages. */}
+      <DirectionView direction="ltr" className={`items-center ${isCompact ? 'gap-6' : 'gap-8'}`}>
+        <View accessible role="img" aria-label={t('lock.digitCount', { count: pin.length })} className="flex-row gap-3.5">
+          {dotIndexes.map(dotIndex => <View key={dotIndex} className={dotStyle({ hasError, isFilled: dotIndex < pin.length })} />)}
+        </View>
+        <PinKeypad
+          isDisabled={isDisabled}
+          canConfirm={pin.length >= MIN_PIN_LENGTH}
+          onDigit={digit => setPin(digits => `${digits}${digit}`.slice(0, MAX_PIN_LENGTH))}
+          onDelete={() => setPin(digits => digits.slice(0, -1))}
+          onConfirm={submitPin}
+        />
+      </DirectionView>
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function GatewaySheet({ gateway, isOpen, onClose }: SheetState & { gatewa
   const requestClose = nickname === gateway.nickname ? closeSheet : openDiscardSheet;
   return (
     <>
-      <Sheet isOpen={isOpen && !discardSheet.isOpen} label={gateway.nickname} onClose={requestClose}>
+      <Sheet hasTextField isOpen={isOpen && !discardSheet.isOpen} label={gateway.nickname} onClose={requestClose}>
         <GatewayDetails
           gateway={gateway}
           initialNickname={nickname}

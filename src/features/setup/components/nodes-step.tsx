@@ -12,13 +12,15 @@ import { useIsCompact } from '@/components/ui/use-is-compact';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
 import { useNodeDiscovery } from '@/hooks/use-node-discovery';
+import { usePadScrollHandlers } from '@/hooks/use-pad-scroll-handlers';
 import { validateNickname } from '@/lib/furniture/text-rules';
 import { useNodeDraftActions } from '../hooks/use-node-draft-actions';
 import { NodeDraftCard } from './node-draft-card';
 
 export function NodesStep({ exitAction }: { exitAction: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { setup, motion } = useControllers();
+  const { setup } = useControllers();
+  const scrollHandlers = usePadScrollHandlers();
   const { updateDraft } = useNodeDraftActions();
   const isCompact = useIsCompact();
   const foundNodeIds = useNodeDiscovery().nodeIds;
@@ -41,7 +43,7 @@ export function NodesStep({ exitAction }: { exitAction: ReactNode }): ReactNode 
 
   return (
     <>
-      <ScreenBody onScroll={motion.stopHold}>
+      <ScreenBody {...scrollHandlers}>
         <View className="gap-1.5 px-1 pb-2">
           <Text variant={isCompact ? 'heading' : 'title'} role="heading">{t('setup.nodes.title')}</Text>
           {nodeIds.length > 0 && <Text color="muted">{t('setup.nodes.body')}</Text>}
