@@ -1,28 +1,35 @@
 import { useAppStore } from './use-app-store';
 
-/** `offline`: the gateway cannot reach the node. `unavailable`: the phone is not connected to the gateway. */
-export type NodeAvailability = 'online' | 'offline' | 'unavailable';
+export type GatewayStatus = 'connected' | 'connecting' | 'offline';
+
+/** `offline`: the gateway cannot reach the node. `unavailable`: the phone cannot reach the gateway. */
+type NodeAvailability = 'online' | 'offline' | 'connecting' | 'unavailable';
 
 export function useIsConnected(): boolean {
   return useAppStore('connection', connection => connection.status === 'connected');
 }
 
-export function useNodeAvailability(nodeId: string): NodeAvailability {
-  const isOffline = useAppStore('nodeStatus', status => status.offlineNodeIds.has(nodeId));
-  if (!useIsConnected())
-    return 'unavailable';
-  return isOffline ? 'offline' : 'online';
+export function useGatewayStatus(): GatewayStatus {
+  // Unless Bluetooth is known to be unusable, `disconnected` only precedes an attempt.
+  const mayConnect = useAppStore('bluetoothAccess', ({ permission, adapterState }) => (
+    permission === 'unknown' || (permission === 'granted' && (adapterState === 'unknown' || adapterState === 'on'))
+  ));
+  return useAppStore('connection', ({ status }) => {
+    if (status === 'connected' || status === 'connecting')
+      return status;
+    return status === 'disconnected' && mayConnect ? 'connecting' : 'offline';
+  });
 }
 
-export type GatewayStatus = 'connected' | 'connecting' | 'offline';
+export function useNodeAvailability(nodeId: string): NodeAvailability {
+  const isOffline = useAppStore('nodeStatus', status => status.offlineNodeIds.has(nodeId));
+  const gatewayStatus = useGatewayStatus();
+  if (gatewayStatus === 'connected')
+    return isOffline ? 'offline' : 'online';
+  return gatewayStatus === 'connecting' ? 'connecting' : 'unavailable';
+}
 
-export function useGatewayStatus(): GatewayStatus {
-  const status = useAppStore('connection', connection => connection.status);
-  // At launch, the first attempt waits for the permission check and the adapter's state.
-  const isStarting = useAppStore('bluetoothAccess', ({ permission, adapterState }) => (
-    permission === 'unknown' || (permission === 'granted' && adapterState === 'unknown')
-  ));
-  if (status === 'connected')
-    return 'connected';
-  return status === 'connecting' || isStarting ? 'connecting' : 'offline';
+/** A piece keeps its colors during the first connection attempt, so that a launch does not flash gray. */
+export function isUnreachable(availability: NodeAvailability): boolean {
+  return availability === 'offline' || availability === 'unavailable';
 }

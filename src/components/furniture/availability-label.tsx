@@ -11,6 +11,8 @@ export function AvailabilityLabel({ nodeId, onlineText }: { nodeId: string; onli
   const availability = useNodeAvailability(nodeId);
   const direction = useAppStore('motion', state => selectNodeMotion(state, nodeId)?.direction);
 
+  if (availability === 'connecting')
+    return <StatusLabel color="muted" status={t('connection.status.connecting')} />;
   if (availability === 'unavailable')
     return <StatusLabel color="muted" status={t('furniture.unavailable')} />;
   if (availability === 'offline')

@@ -11,7 +11,7 @@ import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/components/ui/
 import { Text } from '@/components/ui/text';
 import { useIsCompact } from '@/components/ui/use-is-compact';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useNodeAvailability } from '@/hooks/use-availability';
+import { isUnreachable, useNodeAvailability } from '@/hooks/use-availability';
 import { selectNodeMotion } from '@/stores/motion-state';
 import { ControlNotices } from './components/control-notices';
 import { FittedIllustration } from './components/fitted-illustration';
@@ -23,7 +23,8 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
   const { nodeId } = route.params;
   const node = useNode(nodeId);
   const isCompact = useIsCompact();
-  const isOnline = useNodeAvailability(nodeId) === 'online';
+  const availability = useNodeAvailability(nodeId);
+  const isGray = isUnreachable(availability);
   const direction = useAppStore('motion', motion => selectNodeMotion(motion, nodeId)?.direction);
   const openEditor = (): void => navigation.navigate('DeviceEdit', { nodeId });
 
@@ -43,7 +44,7 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
       <ScreenBody>
         <View className="flex-row flex-wrap justify-center gap-2">
           <GatewayChip />
-          {isOnline && (
+          {availability === 'online' && (
             <Chip isActive={direction !== undefined}>
               {direction && <Icon name={direction} color="on-accent" size={16} />}
               <Text variant="caption" weight="semibold" color={direction ? 'on-accent' : 'muted'}>
@@ -53,8 +54,8 @@ export function DeviceControlScreen({ route, navigation }: RootScreenProps<'Devi
           )}
         </View>
         <ControlNotices node={node} />
-        <FittedIllustration furnitureType={node.furnitureType} direction={direction} isGray={!isOnline} />
-        {isOnline && <PhraseCard node={node} onPress={openEditor} />}
+        <FittedIllustration furnitureType={node.furnitureType} direction={direction} isGray={isGray} />
+        {!isGray && <PhraseCard node={node} onPress={openEditor} />}
       </ScreenBody>
       <ScreenFooter>
         <HoldPads node={node} size={isCompact ? 'medium' : 'large'} />

@@ -10,14 +10,14 @@ import { NodeSummary } from '@/components/furniture/node-summary';
 import { SLIDE_IN } from '@/components/ui/animation';
 import { Card } from '@/components/ui/card';
 import { Message } from '@/components/ui/message';
-import { useIsConnected, useNodeAvailability } from '@/hooks/use-availability';
+import { isUnreachable, useIsConnected, useNodeAvailability } from '@/hooks/use-availability';
 import { useNodeDiscovery } from '@/hooks/use-node-discovery';
 import { DEFAULT_NODE_SETTINGS } from '@/lib/furniture/model';
 
 const FoundNodeRow = memo(({ nodeId }: { nodeId: string }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useNodeAvailability(nodeId) === 'online';
+  const isGray = isUnreachable(useNodeAvailability(nodeId));
 
   return (
     <Animated.View entering={SLIDE_IN}>
@@ -25,7 +25,7 @@ const FoundNodeRow = memo(({ nodeId }: { nodeId: string }): ReactNode => {
         <NodeSummary
           title={t('furniture.board', { id: nodeId })}
           furnitureType={DEFAULT_NODE_SETTINGS.furnitureType}
-          isGray={!isOnline}
+          isGray={isGray}
           onPress={() => navigation.navigate('DeviceAdd', { nodeId })}
         >
           <AvailabilityLabel nodeId={nodeId} />

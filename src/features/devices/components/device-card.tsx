@@ -9,7 +9,7 @@ import { FurnitureIllustration } from '@/components/illustrations/furniture-illu
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useNodeAvailability } from '@/hooks/use-availability';
+import { isUnreachable, useNodeAvailability } from '@/hooks/use-availability';
 import { useControllers } from '@/hooks/use-controllers';
 import { selectEmergencyStopNodeIds, selectNodeMotion, selectPriorityNodeId } from '@/stores/motion-state';
 import { CardStatus } from './card-status';
@@ -30,7 +30,7 @@ export const DeviceCard = memo(({ node, hasLargeIllustration }: Props): ReactNod
   const motion = useAppStore('motion', state => selectNodeMotion(state, node.id));
   const hasPriority = useAppStore('motion', state => selectPriorityNodeId(state) === node.id);
   const hasEmergencyStop = useAppStore('motion', state => selectEmergencyStopNodeIds(state).has(node.id));
-  const isGray = availability !== 'online';
+  const isGray = isUnreachable(availability);
   const idleVariant = availability === 'offline' ? 'dashed' : 'plain';
 
   return (

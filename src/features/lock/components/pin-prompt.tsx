@@ -54,7 +54,7 @@ export function PinPrompt({ step, error, isDisabled = false, onSubmit }: Props):
       {/* Digits and their keypad are not mirrored in right-to-left languages. */}
       <DirectionView direction="ltr" className={`items-center ${isCompact ? 'gap-6' : 'gap-8'}`}>
         <View accessible role="img" aria-label={t('lock.digitCount', { count: pin.length })} className="flex-row gap-3.5">
-          {dotIndexes.map(dotIndex => <View key={dotIndex} className={dotStyle({ hasError, isFilled: dotIndex < pin.length })} />)}
+          {dotIndexes.map(index => <View key={index} className={dotStyle({ hasError, isFilled: index < pin.length })} />)}
         </View>
         <PinKeypad
           isDisabled={isDisabled}

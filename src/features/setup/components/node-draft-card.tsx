@@ -12,7 +12,7 @@ import { Card } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useNodeAvailability } from '@/hooks/use-availability';
+import { isUnreachable, useNodeAvailability } from '@/hooks/use-availability';
 import { DEFAULT_NODE_SETTINGS, FURNITURE_TYPES } from '@/lib/furniture/model';
 import { useNodeDraftActions } from '../hooks/use-node-draft-actions';
 
@@ -23,7 +23,7 @@ export const NodeDraftCard = memo(({ nodeId, onFieldRef }: Props): ReactNode => 
   const { t } = useTranslation();
   const { updateDraft, changeFurnitureType } = useNodeDraftActions();
   const draft = useAppStore('setup', setup => setup.nodeDrafts.find(other => other.id === nodeId && other.isSelected));
-  const isOnline = useNodeAvailability(nodeId) === 'online';
+  const isGray = isUnreachable(useNodeAvailability(nodeId));
   const boardName = t('furniture.board', { id: nodeId });
   const isSelected = draft !== undefined;
   const title = draft?.nickname.trim() || boardName;
@@ -36,7 +36,7 @@ export const NodeDraftCard = memo(({ nodeId, onFieldRef }: Props): ReactNode => 
           aria-checked={isSelected}
           title={title}
           furnitureType={draft?.furnitureType ?? DEFAULT_NODE_SETTINGS.furnitureType}
-          isGray={!isOnline}
+          isGray={isGray}
           accessory={<CheckMark isChecked={isSelected} />}
           onPress={() => updateDraft(nodeId, { isSelected: !isSelected })}
         >
