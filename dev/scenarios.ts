@@ -2,8 +2,7 @@ import type { Simulation } from './fakes/create-simulation';
 import type { FurnitureNode } from '@/lib/furniture/model';
 import type { FurnitureRecord, PinRecord, Settings } from '@/stores/records';
 import { DEFAULT_NODE_SETTINGS, FURNITURE_TYPES } from '@/lib/furniture/model';
-import { createDefaultSettings } from '@/stores/create-stores';
-import { FORMAT_VERSION, furnitureRecord, pinRecord, settingsRecord } from '@/stores/records';
+import { createDefaultSettings, FORMAT_VERSION, furnitureRecord, pinRecord, settingsRecord } from '@/stores/records';
 import { computeFakeHash, fakeCrypto } from './fakes/fake-crypto';
 
 export const SCENARIO_NAMES = ['fresh', 'configured', 'empty', 'locked', 'large'] as const;
@@ -20,15 +19,15 @@ export type ScenarioOverrides = {
   nodes?: Partial<FurnitureNode>[];
 };
 
-const HOUSEHOLD_NODES: Partial<FurnitureNode>[] = [
+const NAMED_NODES: Partial<FurnitureNode>[] = [
   { nickname: 'Corner Sofa', furnitureType: 'sofa', forwardPhrase: 'open the sofa', backwardPhrase: 'close the sofa' },
   { nickname: 'Reading Chair', furnitureType: 'recliner', forwardPhrase: 'time to read', backwardPhrase: 'sit me up' },
   { nickname: 'Guest Bed', furnitureType: 'bed' },
 ];
 
-/** The three household pieces, then "Seat 4" ("open seat 4", "close seat 4") and so on. */
+/** `NAMED_NODES`, then "Seat 4" ("open seat 4", "close seat 4") and so on. */
 export function createSampleNodes(nodeCount: number): Partial<FurnitureNode>[] {
-  return Array.from({ length: nodeCount }, (_, index) => HOUSEHOLD_NODES[index] ?? {
+  return Array.from({ length: nodeCount }, (_, index) => NAMED_NODES[index] ?? {
     furnitureType: FURNITURE_TYPES[index % FURNITURE_TYPES.length],
     forwardPhrase: `open seat ${index + 1}`,
     backwardPhrase: `close seat ${index + 1}`,
@@ -64,7 +63,7 @@ export function applyScenario(simulation: Simulation, name: ScenarioName, overri
   if (name === 'fresh')
     return;
 
-  const nodeCounts = { configured: HOUSEHOLD_NODES.length, locked: HOUSEHOLD_NODES.length, empty: 0, large: LARGE_NODE_COUNT };
+  const nodeCounts = { configured: NAMED_NODES.length, locked: NAMED_NODES.length, empty: 0, large: LARGE_NODE_COUNT };
   simulation.permissions.statuses = { bluetooth: 'granted', microphone: 'granted' };
   storeFurniture(simulation, overrides.nodes ?? createSampleNodes(nodeCounts[name]));
   if (name === 'locked')

@@ -1,7 +1,7 @@
 import type { ControllerContext } from './controller-context';
 import type { FurnitureController } from './furniture-controller';
 import type { LockController } from './lock-controller';
-import { createDefaultSettings } from '@/stores/create-stores';
+import { createDefaultSettings } from '@/stores/records';
 
 export type DataDeletionController = {
   /** Sends the queued deletion requests. Resolves with `true` if none remains. */

@@ -19,7 +19,7 @@ import type { Services } from '@/services/services';
 import { createStore } from 'zustand';
 import { findSupportedLanguage } from '@/lib/i18n/languages';
 import { createPersistedStore } from './persisted-store';
-import { deletionQueueRecord, FORMAT_VERSION, furnitureRecord, runsRecord, settingsRecord } from './records';
+import { createDefaultSettings, deletionQueueRecord, FORMAT_VERSION, furnitureRecord, runsRecord, settingsRecord } from './records';
 import { INITIAL_SETUP_STATE } from './setup-state';
 import { createToastStore } from './toast-store';
 
@@ -55,19 +55,6 @@ export type Stores = {
   lock: StoreApi<LockState>;
   toast: ToastStore;
 };
-
-export function createDefaultSettings(installId: string): Settings {
-  return {
-    version: FORMAT_VERSION,
-    installId,
-    pinEnabled: false,
-    theme: 'system',
-    language: null,
-    speechLanguage: null,
-    spokenStopEnabled: false,
-    analyticsEnabled: false,
-  };
-}
 
 /** Throws `UnreadableRecordError` if a stored record is invalid. It writes nothing. */
 export function createStores({ storage, crypto, localization, lifecycle }: Services): Stores {

@@ -59,3 +59,16 @@ export type Settings = z.infer<typeof settingsRecord.schema>;
 export type RunsRecord = z.infer<typeof runsRecord.schema>;
 export type DeletionQueueRecord = z.infer<typeof deletionQueueRecord.schema>;
 export type PinRecord = z.infer<typeof pinRecord.schema>;
+
+export function createDefaultSettings(installId: string): Settings {
+  return {
+    version: FORMAT_VERSION,
+    installId,
+    pinEnabled: false,
+    theme: 'system',
+    language: null,
+    speechLanguage: null,
+    spokenStopEnabled: false,
+    analyticsEnabled: false,
+  };
+}
