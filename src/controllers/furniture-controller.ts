@@ -6,7 +6,7 @@ import type { FurnitureRecord } from '@/stores/records';
 import { isBlank } from '@/lib/furniture/text-rules';
 import { INITIAL_SETUP_STATE } from '@/stores/setup-state';
 
-/** Every method is one storage write. If it fails, the method shows a toast, changes nothing and returns `false`. */
+/** Every method is one storage write. If it fails, the method shows a toast, keeps the saved data and returns `false`. */
 export type FurnitureController = {
   saveGateway: (identity: GatewayIdentity, nickname: string, nodes: NewNode[]) => boolean;
   renameGateway: (nickname: string) => boolean;

@@ -61,18 +61,18 @@ export function createConnectionController(
   }
 
   function publishState(state: ConnectionState): void {
-    const isContact = getStatus() === 'connected' || state.status === 'connected';
+    const isOrWasConnected = getStatus() === 'connected' || state.status === 'connected';
     stores.connection.setState(state, true);
 
     const { gateway } = stores.furniture.getState();
     // A failed save is ignored: the next contact saves the same fields again.
-    if (isContact && gateway && gateway.id === target?.id) {
+    if (isOrWasConnected && gateway && gateway.id === target?.id) {
       const { bleDeviceId, firmware } = target;
       stores.furniture.save({ gateway: { ...gateway, bleDeviceId, firmware, lastSeenAt: new Date().toISOString() } });
     }
   }
 
-  async function connect(bleDeviceId: string, expectedGatewayId: string | null, signal: AbortSignal): Promise<AttemptResult> {
+  async function runAttempt(bleDeviceId: string, expectedGatewayId: string | null, signal: AbortSignal): Promise<AttemptResult> {
     const onHandshakeStart = (): void => {
       isHandshaking = true;
     };
@@ -90,7 +90,7 @@ export function createConnectionController(
   async function connectWithRetries(gateway: GatewayIdentity, signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
       const nextAttemptDeadline = createDeadline(RECONNECT_INTERVAL_MS);
-      const result = await connect(gateway.bleDeviceId, gateway.id, signal);
+      const result = await runAttempt(gateway.bleDeviceId, gateway.id, signal);
       reconcileLink();
       if ('identity' in result || signal.aborted)
         return;
@@ -147,10 +147,10 @@ export function createConnectionController(
   async function pairGateway(bleDeviceId: string, expectedGatewayId: string | null): Promise<AttemptResult | null> {
     setTarget(null);
     const pairingResult = await replaceTask(async (signal) => {
-      let result = await connect(bleDeviceId, expectedGatewayId, signal);
+      let result = await runAttempt(bleDeviceId, expectedGatewayId, signal);
       if ('failure' in result && result.failure === 'unreachable') {
         await waitForResult(PAIRING_RETRY_DELAY_MS, signal);
-        result = await connect(bleDeviceId, expectedGatewayId, signal);
+        result = await runAttempt(bleDeviceId, expectedGatewayId, signal);
       }
       return signal.aborted ? null : result;
     });

@@ -36,8 +36,10 @@ export type MotionController = {
   startStep: (node: MotionTarget, direction: Direction) => ReleaseHold | null;
   /** Returns `false` if the run was not started. */
   startRun: (node: FurnitureNode, direction: Direction) => boolean;
+  /** Ends the active motion. Unless that belongs to `nodeId`, it also resends the pending stop of `nodeId`. */
   pressEmergencyStop: (nodeId: string) => void;
   ignorePresses: (durationMs: number) => void;
+  /** Ends an active hold. It has no effect on a run. */
   stopHold: () => void;
   /** Ends the active motion. If that is a run, the toast `runToastKey` says why. */
   stopMotion: (runToastKey?: ToastKey) => void;
@@ -46,8 +48,9 @@ export type MotionController = {
 };
 
 function getWireDirection(node: MotionTarget, direction: Direction): WireDirection {
-  const isForward = direction === 'forward';
-  return isForward === node.isDirectionReversed ? 'back' : 'fwd';
+  if (node.isDirectionReversed)
+    return direction === 'forward' ? 'back' : 'fwd';
+  return direction === 'forward' ? 'fwd' : 'back';
 }
 
 export function createMotionController(

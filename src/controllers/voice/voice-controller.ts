@@ -72,7 +72,7 @@ export function createVoiceController(
   }
 
   function startListening(request: VoiceRequest): void {
-    // Dictation gets no hints, which would bias it toward the phrases that are already taken.
+    // Dictation gets no hints, which would bias it toward the saved phrases.
     const nodes = request.purpose === 'command' ? stores.furniture.getState().nodes : [];
     const index = getPhraseIndex(nodes, getSpeechLanguage(stores));
     if (request.purpose === 'command' && index.entries.length === 0)
