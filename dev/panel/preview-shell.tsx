@@ -12,11 +12,11 @@ const REFRESH_INTERVAL_MS = 100;
 
 function Panel({ isWide, ...props }: PanelProps & { isWide: boolean }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const [, refresh] = useReducer((count: number) => count + 1, 0);
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
 
   // The fakes are plain objects, so the panel polls them.
   useEffect(() => {
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+    const timer = setInterval(forceRender, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

@@ -17,13 +17,17 @@ export type PendingStop = {
   isIdleReported: boolean;
   /** New motion of the node is queued behind this stop. */
   isSuperseded: boolean;
-  /** A write failed, the node reported an error, or every attempt stayed unconfirmed. */
+  /** Set by a failed write, link loss, a node error, an app restart, or an unconfirmed last attempt. */
   hasFailed: boolean;
   /** A fault ended the run, so the user has not had the chance to press emergency stop. */
   keepsEmergencyStop: boolean;
 };
 
 export type MotionState = { activeMotion: Motion | null; pendingStops: PendingStop[] };
+
+export function selectIsRunActive({ activeMotion }: MotionState): boolean {
+  return activeMotion?.kind === 'run';
+}
 
 export function selectNodeMotion({ activeMotion }: MotionState, nodeId: string): Motion | null {
   return activeMotion?.nodeId === nodeId ? activeMotion : null;

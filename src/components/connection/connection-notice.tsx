@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { RECONNECT_WINDOW_MS } from '@/controllers/connection/connection-controller';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
+import { useIsGatewaySaved } from '@/hooks/use-is-gateway-saved';
 import { BluetoothNotice } from '../permissions/bluetooth-notice';
 import { Button } from '../ui/button';
 import { CountdownBar } from '../ui/countdown-bar';
@@ -32,7 +33,7 @@ export function ConnectionNotice(): ReactNode {
   const navigation = useNavigation();
   const { retryConnection } = useControllers().connection;
   const connection = useAppStore('connection', state => state);
-  const isGatewaySaved = useAppStore('furniture', furniture => furniture.gateway !== null);
+  const isGatewaySaved = useIsGatewaySaved();
 
   if (connection.status === 'reconnecting')
     return <ReconnectingNotice deadline={connection.deadline} />;

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnounce } from '@/hooks/use-announce';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
+import { selectIsRunActive } from '@/stores/motion-state';
 import { FADE_IN } from '../ui/animation';
 import { Notice } from '../ui/notice';
 
@@ -61,8 +62,8 @@ export function ToastHost(): ReactNode {
   const { stores } = useControllers();
   const announce = useAnnounce();
   const flashMessageRef = useRef<FlashMessage>(null);
-  // A toast waits while it could cover emergency stop, and while the user cannot see it.
-  const isRunning = useAppStore('motion', motion => motion.activeMotion?.kind === 'run');
+  // A toast waits during a run, whose emergency stop it could cover, and while the user cannot see it.
+  const isRunning = useAppStore('motion', selectIsRunActive);
   const isInactive = useAppStore('system', system => system.isInactive);
   const isLocked = useAppStore('lock', lock => lock.status !== 'unlocked');
   const toast = useAppStore('toast', state => isRunning || isInactive || isLocked ? null : state.toast);

@@ -5,7 +5,7 @@ import { useNodeAvailability } from '@/hooks/use-availability';
 import { selectNodeMotion } from '@/stores/motion-state';
 import { StatusLabel } from '../ui/status-label';
 
-/** Says whether a node is online or being held. Both take one line, so a press never shifts the pad under the finger. */
+/** Shows the availability or motion of a node. "Online" and "Moving" both take one line, so a press never shifts the pad. */
 export function AvailabilityLabel({ nodeId, onlineText }: { nodeId: string; onlineText?: string }): ReactNode {
   const { t } = useTranslation();
   const availability = useNodeAvailability(nodeId);

@@ -5,12 +5,12 @@ import Svg, { Defs, LinearGradient, RadialGradient, Stop } from 'react-native-sv
 import { useUniwind } from 'uniwind';
 import { CANVAS_SIZE } from './drawing';
 
-const LIME = { accent: ['#C6F56B', '#84CC16'], wood: '#B98A5A' } as const;
+const SHARED_COLORS = { accent: ['#C6F56B', '#84CC16'], wood: '#B98A5A' } as const;
 
 /** Upholstery shades run from lightest to darkest. */
 const PALETTES = {
-  light: { ...LIME, upholstery: ['#D5DECE', '#AFBDA7', '#8E9E86', '#76866F'], metal: '#59615A' },
-  dark: { ...LIME, upholstery: ['#838C83', '#636B64', '#474E48', '#363C37'], metal: '#242825' },
+  light: { ...SHARED_COLORS, upholstery: ['#D5DECE', '#AFBDA7', '#8E9E86', '#76866F'], metal: '#59615A' },
+  dark: { ...SHARED_COLORS, upholstery: ['#838C83', '#636B64', '#474E48', '#363C37'], metal: '#242825' },
   lightGray: { upholstery: ['#E4E5E7', '#D3D5D8', '#C2C5C9', '#B3B6BB'], accent: ['#DDDFE1', '#C2C5C9'], wood: '#C2C5C9', metal: '#A5A8AD' },
   darkGray: { upholstery: ['#595B5D', '#4A4C4E', '#3E4042', '#343638'], accent: ['#626466', '#4A4C4E'], wood: '#4A4C4E', metal: '#2C2E30' },
 } as const;

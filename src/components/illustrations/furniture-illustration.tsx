@@ -11,7 +11,7 @@ import { Canvas } from './canvas';
 import { CANVAS_SIZE, CANVAS_STYLE } from './drawing';
 import { FURNITURE_LAYERS, getHingeDegrees, RESTING_OPENNESS } from './furniture-layers';
 
-const TRAVEL = { duration: 2600, easing: Easing.out(Easing.quad) };
+const HINGE_TIMING = { duration: 2600, easing: Easing.out(Easing.quad) };
 
 function HingedLayer(
   { hinge, openness, children }: PropsWithChildren<{ hinge: Hinge; openness: SharedValue<number> }>,
@@ -28,7 +28,10 @@ export function FurnitureIllustration({ furnitureType, direction, isGray, classN
   const openness = useSharedValue(RESTING_OPENNESS);
 
   useEffect(() => {
-    openness.set(direction ? withTiming(direction === 'forward' ? 1 : 0, TRAVEL) : withTiming(RESTING_OPENNESS, TRANSITION));
+    if (direction)
+      openness.set(withTiming(direction === 'forward' ? 1 : 0, HINGE_TIMING));
+    else
+      openness.set(withTiming(RESTING_OPENNESS, TRANSITION));
   }, [direction, openness]);
 
   return (

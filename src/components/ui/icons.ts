@@ -1,5 +1,4 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
@@ -13,7 +12,6 @@ import Delete from 'lucide-react-native/icons/delete';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Grip from 'lucide-react-native/icons/grip';
 import Hand from 'lucide-react-native/icons/hand';
-import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -57,7 +55,6 @@ export const ICONS = {
   forward: ChevronsUp,
   gateway: Router,
   hand: Hand,
-  info: Info,
   keypad: Grip,
   language: Languages,
   location: MapPin,
@@ -78,7 +75,6 @@ export const ICONS = {
   speech: AudioLines,
   steps: Footprints,
   storage: DatabaseZap,
-  swap: ArrowUpDown,
   theme: SunMoon,
   trash: Trash2,
   unlink: Unlink,

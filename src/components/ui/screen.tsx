@@ -9,6 +9,7 @@ import { BackgroundGlow } from './background-glow';
 import { BottomFade } from './bottom-fade';
 import { IconButton } from './button';
 import { Text } from './text';
+import { useIsCompact } from './use-is-compact';
 
 /** Room between the caret and the keyboard, for the field's error message. */
 const KEYBOARD_OFFSET = 72;
@@ -42,6 +43,12 @@ export function ScreenHeader({ title, onBack, action, children }: HeaderProps): 
       <View className="min-w-12">{action}</View>
     </View>
   );
+}
+
+/** The large heading at the top of a screen's content. */
+export function ScreenTitle({ className, children }: { className?: string; children: string }): ReactNode {
+  const isCompact = useIsCompact();
+  return <Text variant={isCompact ? 'heading' : 'title'} role="heading" className={className}>{children}</Text>;
 }
 
 /** The scrolling part of a screen. It keeps the focused field above the keyboard. */

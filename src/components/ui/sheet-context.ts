@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** Changes the number of open sheets by the given amount. */
-export const CountSheetContext = createContext<((change: 1 | -1) => void) | null>(null);
+export const SheetCountContext = createContext<((change: 1 | -1) => void) | null>(null);

@@ -8,7 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION } from './animation';
-import { CountSheetContext } from './sheet-context';
+import { SheetCountContext } from './sheet-context';
 import { useBackHandler } from './use-back-handler';
 
 const EDGE_MARGIN = 12;
@@ -83,7 +83,7 @@ function SheetSurface({ isOpen, onClose, label, hasTextField, children }: Props)
 export function Sheet(props: Props): ReactNode {
   const { isOpen, onClose } = props;
   const sheetId = useId();
-  const countSheet = use(CountSheetContext);
+  const adjustSheetCount = use(SheetCountContext);
   // Each opening mounts a new surface, which stays until its closing animation has ended.
   const [surface, setSurface] = useState({ key: 0, isOpen: false, isMounted: false });
   if (isOpen !== surface.isOpen)
@@ -95,12 +95,12 @@ export function Sheet(props: Props): ReactNode {
     if (!surface.isMounted)
       return;
     if (surface.isOpen) {
-      countSheet?.(1);
-      return () => countSheet?.(-1);
+      adjustSheetCount?.(1);
+      return () => adjustSheetCount?.(-1);
     }
     const timer = setTimeout(() => setSurface({ ...surface, isMounted: false }), TRANSITION.duration);
     return () => clearTimeout(timer);
-  }, [surface, countSheet]);
+  }, [surface, adjustSheetCount]);
 
   // The portal host renders all sheets as one list, so the key has to be unique among them.
   return surface.isMounted && <Portal><SheetSurface key={`${sheetId}${surface.key}`} {...props} /></Portal>;

@@ -10,13 +10,13 @@ export function getRemainingSeconds(deadline: Deadline): number {
 
 /** Returns the whole seconds until `deadline`, and renders the caller again when they change. */
 export function useRemainingSeconds(deadline: Deadline): number {
-  const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
+  const [tickCount, incrementTickCount] = useReducer((count: number) => count + 1, 0);
   const remainingSeconds = getRemainingSeconds(deadline);
 
   useEffect(() => {
     if (remainingSeconds === 0)
       return;
-    const timer = setTimeout(countTick, getRemainingMs(deadline - (remainingSeconds - 1) * 1000));
+    const timer = setTimeout(incrementTickCount, getRemainingMs(deadline - (remainingSeconds - 1) * 1000));
     return () => clearTimeout(timer);
   }, [deadline, remainingSeconds, tickCount]);
 

@@ -13,8 +13,8 @@ export function DeviceAddScreen({ route }: RootScreenProps<'DeviceAdd'>): ReactN
   const { t } = useTranslation();
   const { furniture, stores } = useControllers();
   const [node] = useState((): NewNode => {
-    const takenNicknames = stores.furniture.getState().nodes.map(other => other.nickname);
-    const nickname = createDefaultNickname(t, DEFAULT_NODE_SETTINGS.furnitureType, takenNicknames);
+    const existingNicknames = stores.furniture.getState().nodes.map(other => other.nickname);
+    const nickname = createDefaultNickname(t, DEFAULT_NODE_SETTINGS.furnitureType, existingNicknames);
     return { ...DEFAULT_NODE_SETTINGS, id: route.params.nodeId, nickname };
   });
 

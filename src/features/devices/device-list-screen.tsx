@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConnectionNotice } from '@/components/connection/connection-notice';
 import { GatewayChip } from '@/components/connection/gateway-chip';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenTitle } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import { useIsCompact } from '@/components/ui/use-is-compact';
-import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
+import { useIsGatewaySaved } from '@/hooks/use-is-gateway-saved';
 import { AddDeviceSection } from './components/add-device-section';
 import { CardScrollView } from './components/card-scroll-view';
 import { EmptyState } from './components/empty-state';
@@ -22,7 +21,7 @@ export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<Tab
   const { t } = useTranslation();
   const { motion, setup, voice } = useControllers();
   const isCompact = useIsCompact();
-  const hasGateway = useAppStore('furniture', furniture => furniture.gateway !== null);
+  const isGatewaySaved = useIsGatewaySaved();
   const { section } = route.params;
   const selectSection = (nextSection: DeviceListSection): void => navigation.setParams({ section: nextSection });
 
@@ -40,7 +39,7 @@ export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<Tab
     <Screen hasTabBar>
       <CardScrollView>
         <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1">
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading" className="shrink">{t('tabs.Devices')}</Text>
+          <ScreenTitle className="shrink">{t('tabs.Devices')}</ScreenTitle>
           <GatewayChip showsNickname={!isCompact} />
         </View>
         <SegmentedControl
@@ -49,7 +48,7 @@ export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<Tab
           value={section}
           onChange={selectSection}
         />
-        {hasGateway
+        {isGatewaySaved
           ? (
               <>
                 <ConnectionNotice />

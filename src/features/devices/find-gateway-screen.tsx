@@ -23,10 +23,14 @@ export function FindGatewayScreen({ navigation }: RootScreenProps<'FindGateway'>
     navigation.goBack();
   }, [isConnected, navigation, stores]);
 
-  useEffect(
-    () => () => stores.pairing.getState().status === 'identified' ? pairing.finishPairing() : pairing.cancelPairing(),
-    [pairing, stores],
-  );
+  useEffect(() => {
+    return () => {
+      if (stores.pairing.getState().status === 'identified')
+        pairing.finishPairing();
+      else
+        pairing.cancelPairing();
+    };
+  }, [pairing, stores]);
 
   return (
     <Screen>

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen, ScreenBody } from '@/components/ui/screen';
+import { Screen, ScreenBody, ScreenTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useIsCompact } from '@/components/ui/use-is-compact';
 import { version } from '../../../package.json';
 import { AppearanceGroup } from './components/appearance-group';
 import { DataGroup } from './components/data-group';
@@ -15,13 +14,12 @@ import { VoiceGroup } from './components/voice-group';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const tabBarHeight = useBottomTabBarHeight();
-  const isCompact = useIsCompact();
 
   return (
     <Screen hasTabBar>
       <ScreenBody>
         <View className="min-h-12 justify-center">
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading">{t('tabs.Settings')}</Text>
+          <ScreenTitle>{t('tabs.Settings')}</ScreenTitle>
         </View>
         <GatewayCard />
         <SecurityGroup />

@@ -5,7 +5,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppStore } from '@/hooks/use-app-store';
 import { usePadScrollHandlers } from '@/hooks/use-pad-scroll-handlers';
-import { selectPriorityNodeId } from '@/stores/motion-state';
+import { selectIsRunActive, selectPriorityNodeId } from '@/stores/motion-state';
 import { PriorityCardContext } from './priority-card-context';
 
 const CARD_MARGIN = 12;
@@ -15,7 +15,7 @@ export function CardScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollHandlers = usePadScrollHandlers();
   const tabBarHeight = useBottomTabBarHeight();
   const priorityNodeId = useAppStore('motion', selectPriorityNodeId);
-  const isRunning = useAppStore('motion', state => state.activeMotion?.kind === 'run');
+  const isRunning = useAppStore('motion', selectIsRunActive);
   const [viewportHeight, setViewportHeight] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);

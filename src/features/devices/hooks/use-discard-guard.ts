@@ -16,7 +16,12 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const [discardSheet, openDiscardSheet] = useSheet();
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(hasChanges, ({ data }) => isLeavingRef.current ? navigation.dispatch(data.action) : openDiscardSheet());
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isLeavingRef.current)
+      navigation.dispatch(data.action);
+    else
+      openDiscardSheet();
+  });
 
   function leaveScreen(action: NavigationAction): void {
     if (isLeavingRef.current)

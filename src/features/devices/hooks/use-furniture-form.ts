@@ -9,7 +9,7 @@ import { createDefaultNickname, isDefaultNickname } from '@/components/furniture
 import { useAppStore } from '@/hooks/use-app-store';
 import { useSpeechLanguage } from '@/hooks/use-speech-language';
 import { validateNickname } from '@/lib/furniture/text-rules';
-import { createPhraseIndex } from '@/lib/voice/phrase-index';
+import { getPhraseIndex } from '@/lib/voice/phrase-index';
 import { validatePhrase } from '@/lib/voice/validate-phrase';
 
 type FormValues = NodeSettings & { forwardPhrase: string; backwardPhrase: string };
@@ -28,7 +28,7 @@ export function useFurnitureForm(node: NewNode): FurnitureFormState {
   const speechLanguage = useSpeechLanguage();
   const savedNodes = useAppStore('furniture', furniture => furniture.nodes);
   const otherNodes = useMemo(() => savedNodes.filter(other => other.id !== node.id), [savedNodes, node.id]);
-  const phraseIndex = useMemo(() => createPhraseIndex(otherNodes, speechLanguage), [otherNodes, speechLanguage]);
+  const phraseIndex = getPhraseIndex(otherNodes, speechLanguage);
 
   const defaultValues: FormValues = {
     nickname: node.nickname,

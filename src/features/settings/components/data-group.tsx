@@ -7,6 +7,7 @@ import { ActionRow, ListGroup, SwitchRow } from '@/components/ui/list-row';
 import { useSheet } from '@/components/ui/use-sheet';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
+import { useIsGatewaySaved } from '@/hooks/use-is-gateway-saved';
 
 type DestructiveRowProps = { icon: IconName; textKey: 'settings.forget' | 'settings.deletion'; onConfirm: () => void };
 
@@ -35,7 +36,7 @@ export function DataGroup(): ReactNode {
   const { t } = useTranslation();
   const { savePreferences, furniture, dataDeletion } = useControllers();
   const isAnalyticsEnabled = useAppStore('settings', settings => settings.analyticsEnabled);
-  const hasGateway = useAppStore('furniture', state => state.gateway !== null);
+  const isGatewaySaved = useIsGatewaySaved();
 
   return (
     <ListGroup title={t('settings.groups.data')}>
@@ -46,7 +47,7 @@ export function DataGroup(): ReactNode {
         isOn={isAnalyticsEnabled}
         onChange={isOn => savePreferences({ analyticsEnabled: isOn })}
       />
-      {hasGateway && <DestructiveRow icon="unlink" textKey="settings.forget" onConfirm={furniture.forgetGateway} />}
+      {isGatewaySaved && <DestructiveRow icon="unlink" textKey="settings.forget" onConfirm={furniture.forgetGateway} />}
       <DestructiveRow icon="trash" textKey="settings.deletion" onConfirm={dataDeletion.deleteData} />
     </ListGroup>
   );

@@ -20,7 +20,7 @@ export function GatewayCard(): ReactNode {
   const [sheet, openSheet] = useSheet();
   // A line takes the direction of its first letter, which is Latin in the gateway ID.
   const directionMark = useIsRightToLeft() ? RIGHT_TO_LEFT_MARK : '';
-  const facts = gateway
+  const captionParts = gateway
     ? [gateway.id, t('gateway.firmwareVersion', { version: gateway.firmware }), t('gateway.pieceCount', { count: nodes.length })]
     : [t('devices.noGateway.action')];
 
@@ -36,7 +36,7 @@ export function GatewayCard(): ReactNode {
         </View>
         <View className="flex-1">
           <Text variant="cardTitle">{gateway?.nickname ?? t('connection.status.none')}</Text>
-          <Text variant="caption" color="muted">{directionMark + facts.join(' · ')}</Text>
+          <Text variant="caption" color="muted">{directionMark + captionParts.join(' · ')}</Text>
         </View>
         <Icon name="chevron" />
       </Pressable>

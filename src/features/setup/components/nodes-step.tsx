@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { ConnectionNotice } from '@/components/connection/connection-notice';
 import { NodeSearch } from '@/components/discovery/node-search';
 import { Button } from '@/components/ui/button';
-import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
+import { ScreenBody, ScreenFooter, ScreenTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useIsCompact } from '@/components/ui/use-is-compact';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
 import { useNodeDiscovery } from '@/hooks/use-node-discovery';
@@ -22,7 +21,6 @@ export function NodesStep({ exitAction }: { exitAction: ReactNode }): ReactNode 
   const { setup } = useControllers();
   const scrollHandlers = usePadScrollHandlers();
   const { updateDraft } = useNodeDraftActions();
-  const isCompact = useIsCompact();
   const foundNodeIds = useNodeDiscovery().nodeIds;
   const selectedDrafts = useAppStore('setup', state => state.nodeDrafts).filter(draft => draft.isSelected);
   // A selected node stays listed even if a later search misses it.
@@ -45,7 +43,7 @@ export function NodesStep({ exitAction }: { exitAction: ReactNode }): ReactNode 
     <>
       <ScreenBody {...scrollHandlers}>
         <View className="gap-1.5 px-1 pb-2">
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading">{t('setup.nodes.title')}</Text>
+          <ScreenTitle>{t('setup.nodes.title')}</ScreenTitle>
           {nodeIds.length > 0 && <Text color="muted">{t('setup.nodes.body')}</Text>}
         </View>
         <ConnectionNotice />

@@ -1,0 +1,5 @@
+import { useAppStore } from './use-app-store';
+
+export function useIsGatewaySaved(): boolean {
+  return useAppStore('furniture', furniture => furniture.gateway !== null);
+}
