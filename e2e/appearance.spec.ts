@@ -1,6 +1,5 @@
 import type { Locator } from '@playwright/test';
 import { expect } from '@playwright/test';
-import { TEST_PIN } from '../dev/scenarios';
 import { test } from './support/fixtures';
 
 const LIGHT_BACKGROUND = 'rgb(249, 250, 251)';
@@ -36,33 +35,6 @@ test('acceptance check 10: dark colors persist after a restart', async ({ app, p
 
   await expect(page.getByTestId('screen')).toHaveCSS('background-color', DARK_BACKGROUND);
   await expect(page.getByRole('heading')).toHaveCSS('color', 'rgb(255, 255, 255)');
-});
-
-test('a sheet that opens while another closes is on screen', async ({ app }) => {
-  await app.openScenario('configured');
-  await app.openTab('tabs.Settings');
-  await app.getRow('Theme').click();
-  await app.pressButton('common.close');
-
-  await app.getRow('Language').dispatchEvent('click');
-
-  await expect(app.getRow('Shqip', 'radio')).toBeInViewport({ ratio: 1 });
-});
-
-test('the lock hides an open sheet', async ({ app, page }) => {
-  await page.clock.install();
-  await app.openScenario('locked');
-  await app.enterPin(TEST_PIN);
-  await app.openTab('tabs.Settings');
-  await page.getByRole('button', { name: 'GW-7F21' }).click();
-  await app.waitForText('gateway.lastSeen');
-
-  await app.simulate(simulator => simulator.setAppState('background'));
-  await page.clock.fastForward(60_000);
-  await app.simulate(simulator => simulator.setAppState('active'));
-
-  await app.waitForText('lock.steps.unlock.title');
-  await expect(page.getByText('Last seen')).toBeHidden();
 });
 
 test.describe('with the system theme', () => {

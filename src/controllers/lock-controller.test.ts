@@ -9,15 +9,15 @@ const getStatus = ({ stores }) => stores.lock.getState().status;
 const getLockoutMs = ({ stores }) => getRemainingMs(stores.lock.getState().lockoutDeadline ?? 0);
 const getStoredRecord = ({ secureStorage }) => JSON.parse(secureStorage.getItem('divan.pin'));
 
-async function startLocked(failedAttemptCount = 0) {
+async function startLockedApp(failedAttemptCount = 0) {
   const app = await startControllers(createScenario('locked'));
   for (let index = 0; index < failedAttemptCount; index += 1)
     await app.controllers.lock.verifyPin(OTHER_PIN);
   return app;
 }
 
-async function startUnlocked() {
-  const app = await startLocked();
+async function startUnlockedApp() {
+  const app = await startLockedApp();
   await app.controllers.lock.verifyPin(TEST_PIN);
   return app;
 }
@@ -38,8 +38,8 @@ async function suspendApp({ lifecycle }, elapsedMs) {
 beforeEach(() => jest.useFakeTimers());
 
 describe('lock', () => {
-  it('is closed at a cold start until the correct PIN is entered', async () => {
-    const app = await startLocked(1);
+  it('is locked at a cold start until the correct PIN is entered', async () => {
+    const app = await startLockedApp(1);
 
     expect(getStatus(app)).toBe('locked');
     await app.controllers.lock.verifyPin(TEST_PIN);
@@ -47,7 +47,7 @@ describe('lock', () => {
   });
 
   it.each([['unlocked', 59_999], ['locked', 60_000], ['locked', -1]])('is %s after %i ms in the background', async (status, elapsedMs) => {
-    const app = await startUnlocked();
+    const app = await startUnlockedApp();
 
     await suspendApp(app, elapsedMs);
 
@@ -87,7 +87,7 @@ describe('lock', () => {
 
 describe('lockout', () => {
   it('blocks even the correct PIN for 30 s after five wrong ones', async () => {
-    const { controllers } = await startLocked(5);
+    const { controllers } = await startLockedApp(5);
 
     await jest.advanceTimersByTimeAsync(29_999);
     expect(await controllers.lock.verifyPin(TEST_PIN)).toBe('blocked');
@@ -96,7 +96,7 @@ describe('lockout', () => {
   });
 
   it('counts failed attempts across a restart', async () => {
-    const app = await restartApp(await startLocked(4));
+    const app = await restartApp(await startLockedApp(4));
 
     await app.controllers.lock.verifyPin(OTHER_PIN);
 
@@ -104,7 +104,7 @@ describe('lockout', () => {
   });
 
   it('resets the count on the correct PIN', async () => {
-    const app = await startLocked(4);
+    const app = await startLockedApp(4);
 
     await app.controllers.lock.verifyPin(TEST_PIN);
 
@@ -112,19 +112,19 @@ describe('lockout', () => {
   });
 
   it('checks one PIN at a time', async () => {
-    const { controllers: { lock } } = await startLocked();
+    const { controllers: { lock } } = await startLockedApp();
 
     expect(await Promise.all([lock.verifyPin(OTHER_PIN), lock.verifyPin(TEST_PIN)])).toEqual(['wrong', 'blocked']);
   });
 
   it('is not shortened by a restart', async () => {
-    const app = await restartApp(await startLocked(5));
+    const app = await restartApp(await startLockedApp(5));
 
     expect(getLockoutMs(app)).toBe(30_000 - LAUNCH_MS);
   });
 
   it('is not extended past 30 s by a clock that was set back before a restart', async () => {
-    const app = await startLocked(5);
+    const app = await startLockedApp(5);
 
     jest.setSystemTime(Date.now() - HOUR_MS);
 
@@ -132,7 +132,7 @@ describe('lockout', () => {
   });
 
   it('is not extended by a clock that was set back in the background', async () => {
-    const app = await startLocked(5);
+    const app = await startLockedApp(5);
     await jest.advanceTimersByTimeAsync(10_000);
 
     await suspendApp(app, -HOUR_MS);
@@ -141,7 +141,7 @@ describe('lockout', () => {
   });
 
   it('counts the time that the phone was asleep', async () => {
-    const app = await startLocked(5);
+    const app = await startLockedApp(5);
 
     await suspendApp(app, 20_000);
 
@@ -161,7 +161,7 @@ describe('setting', () => {
   });
 
   it('salts the hash anew on each save', async () => {
-    const app = await startUnlocked();
+    const app = await startUnlockedApp();
     const { pinHash } = getStoredRecord(app);
 
     await app.controllers.lock.savePin(TEST_PIN);
@@ -180,7 +180,7 @@ describe('setting', () => {
   });
 
   it('reports a changed PIN as saved even if the settings cannot be written', async () => {
-    const { controllers, storage } = await startUnlocked();
+    const { controllers, storage } = await startUnlockedApp();
     storage.failsWrites = true;
 
     expect(await controllers.lock.savePin(OTHER_PIN)).toBe(true);
@@ -188,7 +188,7 @@ describe('setting', () => {
   });
 
   it('removes the record when turned off', async () => {
-    const app = await startUnlocked();
+    const app = await startUnlockedApp();
 
     app.controllers.lock.disablePin();
 

@@ -2,17 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { createSimulation } from '../../dev/fakes/create-simulation';
 import { applyScenario } from '../../dev/scenarios';
 import { pressButton, RESPONSE_MS, setAppState } from '../support/actions';
+import { countResources } from '../support/count-resources';
 import { holdPad } from '../support/gestures';
-import { getButton, getGatewayChip, queryButton, readStoredFurniture, withinCard } from '../support/queries';
+import { getButton, getGatewayChip, queryButton, withinCard } from '../support/queries';
 import { mountApp, renderApp, renderScenario } from '../support/render-app';
 import { createScenario, getMotionCommands, LAUNCH_MS, startControllers } from '../support/start-controllers';
+import { readStoredFurniture } from '../support/stored-records';
 import { advanceTime, simulateEvent } from '../support/time';
 import { SEARCH_MS, selectGateway } from '../support/wizard';
-
-function countResources({ link, bluetooth, lifecycle }) {
-  const emitters = [link.frames, link.disconnects, bluetooth.changes, lifecycle.changes];
-  return { timerCount: jest.getTimerCount(), listenerCounts: emitters.map(emitter => emitter.getListenerCount()) };
-}
 
 async function dropLinkAndWait({ gateway }, durationMs) {
   await simulateEvent(() => gateway.dropLink());

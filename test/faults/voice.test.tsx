@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { emitSpeechEvent, enterText, openEditor, pressButton, pressControl, sayPhrase } from '../support/actions';
-import { getHeading, readStoredFurniture } from '../support/queries';
+import { getHeading } from '../support/queries';
 import { renderScenario } from '../support/render-app';
 import { getMotionCommands } from '../support/start-controllers';
+import { readStoredFurniture } from '../support/stored-records';
 import { advanceTime } from '../support/time';
 
 describe('voice faults', () => {

@@ -12,6 +12,15 @@ async function openAddDevice() {
   await advanceTime(SEARCH_MS);
 }
 
+/** Lets a discovery finish on a gateway whose nodes are all saved. */
+async function renderEmptyDiscovery() {
+  const simulation = await renderScenario('configured');
+  simulation.gateway.setNodeCount(3);
+  await pressTab('Add Device');
+  await advanceTime(20_000);
+  return simulation;
+}
+
 describe('node discovery', () => {
   it('opens from the empty Device List, and shows its progress', async () => {
     await renderScenario('empty');
@@ -30,12 +39,14 @@ describe('node discovery', () => {
     expect(getButton(/^Motor board/)).toHaveTextContent(/N4/);
   });
 
-  it('reports no result after 20 s, and finds a new node on "Search again"', async () => {
-    const { gateway } = await renderScenario('configured');
-    gateway.setNodeCount(3);
-    await pressTab('Add Device');
-    await advanceTime(20_000);
+  it('reports no result after 20 s', async () => {
+    await renderEmptyDiscovery();
+
     expect(getHeading('No new furniture found')).toBeOnTheScreen();
+  });
+
+  it('finds a new node on "Search again"', async () => {
+    const { gateway } = await renderEmptyDiscovery();
 
     gateway.setNodeCount(4);
     await pressButton('Search again');

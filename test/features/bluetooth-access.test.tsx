@@ -66,13 +66,21 @@ describe('permission gate', () => {
     expect(permissions.requestedNames).toEqual([]);
   });
 
-  it('blocks scanning and links to settings after a denial', async () => {
-    const { link, permissions } = await openPermissionGate({ promptAnswer: 'denied' });
+  it('blocks scanning after a denial', async () => {
+    const { link } = await openPermissionGate({ promptAnswer: 'denied' });
 
     await pressButton('Allow access');
     await pressButton('Open settings');
 
     expect(link.activeScanCount).toBe(0);
+  });
+
+  it('links to settings after a denial', async () => {
+    const { permissions } = await openPermissionGate({ promptAnswer: 'denied' });
+
+    await pressButton('Allow access');
+    await pressButton('Open settings');
+
     expect(permissions.openedSettings).toEqual(['app']);
   });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { emitSpeechEvent, enterText, openEditor, pressButton, pressControl, speakText } from '../support/actions';
 import { pressAndroidBack } from '../support/back-button';
-import { getButton, getHeading, queryButton, readStoredFurniture, withinCard } from '../support/queries';
+import { getButton, getHeading, queryButton, withinCard } from '../support/queries';
 import { renderScenario } from '../support/render-app';
 import { getMotionCommands } from '../support/start-controllers';
+import { readStoredFurniture } from '../support/stored-records';
 
 /** Opens Device Edit for `N3` "Guest Bed", which has no phrase. */
 async function renderEditor() {

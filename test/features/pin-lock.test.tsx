@@ -4,15 +4,24 @@ import { TAB_ROLE } from '@/components/ui/accessibility';
 import { TEST_PIN } from '../../dev/scenarios';
 import { enterPin, enterText, enterWrongPins, openEditor, pressButton, pressControl, pressDigits, pressTab, setAppState, suspendApp } from '../support/actions';
 import { pressAndroidBack } from '../support/back-button';
-import { getButton, getHeading, queryButton, readStoredSettings, readStoredText } from '../support/queries';
+import { getButton, getHeading, queryButton } from '../support/queries';
 import { mountApp, renderApp, renderScenario, restartApp } from '../support/render-app';
 import { createScenario } from '../support/start-controllers';
+import { readStoredSettings, readStoredText } from '../support/stored-records';
 import { advanceTime } from '../support/time';
 
 async function renderUnlockedApp() {
   const simulation = await renderScenario('locked');
   await enterPin(TEST_PIN);
   return simulation;
+}
+
+/** Locks the app above Device Edit, which holds the unsaved nickname "Day Bed". */
+async function renderLockedForm() {
+  const simulation = await renderUnlockedApp();
+  await openEditor('Guest Bed');
+  await enterText('Nickname', 'Day Bed');
+  await suspendApp(simulation, 60_000);
 }
 
 async function togglePinLock() {
@@ -86,16 +95,20 @@ describe('relocking', () => {
     expect(screen.queryAllByRole(TAB_ROLE, { name: /Devices|Settings/ })).toHaveLength(0);
   });
 
-  it('exits on Android back, and keeps the hidden form with its input', async () => {
-    const simulation = await renderUnlockedApp();
-    await openEditor('Guest Bed');
-    await enterText('Nickname', 'Day Bed');
-    await suspendApp(simulation, 60_000);
+  it('exits on Android back, instead of leaving the hidden form', async () => {
+    await renderLockedForm();
+
+    await pressAndroidBack();
+
+    expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the input of the hidden form through Android back', async () => {
+    await renderLockedForm();
 
     await pressAndroidBack();
     await enterPin(TEST_PIN);
 
-    expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Day Bed');
   });
 });

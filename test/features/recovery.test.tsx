@@ -2,9 +2,10 @@ import * as storeHooks from '@/hooks/use-app-store';
 import { furnitureRecord } from '@/stores/records';
 import { emitSpeechEvent, pressButton, RESPONSE_MS } from '../support/actions';
 import { takeConsoleMessages } from '../support/fail-on-console';
-import { getButton, getHeading, readStoredFurniture } from '../support/queries';
+import { getButton, getHeading } from '../support/queries';
 import { renderApp, renderRunningApp, renderScenario } from '../support/render-app';
 import { createScenario, getMotionCommands, LAUNCH_MS } from '../support/start-controllers';
+import { readStoredFurniture } from '../support/stored-records';
 import { advanceTime } from '../support/time';
 
 const TRUNCATED_RECORD = '{"version":1,"gateway":{"id":"GW-7F';

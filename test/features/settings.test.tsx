@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/components/ui/accessibility';
 import { TEST_PIN } from '../../dev/scenarios';
 import { enterPin, enterText, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, setGatewayReachable } from '../support/actions';
-import { getButton, getHeading, getLayoutDirection, readStoredFurniture, readStoredSettings, readStoredText } from '../support/queries';
+import { getButton, getHeading, getLayoutDirection } from '../support/queries';
 import { closeApp, mountApp, renderApp, renderScenario, restartApp } from '../support/render-app';
 import { createScenario } from '../support/start-controllers';
+import { readStoredFurniture, readStoredSettings, readStoredText } from '../support/stored-records';
 import { advanceTime } from '../support/time';
 
 async function renderSettings(simulation = createScenario('configured')) {
@@ -28,12 +29,20 @@ describe('language', () => {
       expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
   });
 
-  it('switches at once, and persists through a restart', async () => {
-    const simulation = await renderSettings();
+  it('switches without a restart', async () => {
+    await renderSettings();
 
     await pressButton('Language');
     await pressControl('radio', 'Deutsch');
+
     expect(getHeading('Einstellungen')).toBeOnTheScreen();
+  });
+
+  it('persists through a restart', async () => {
+    const simulation = await renderSettings();
+    await pressButton('Language');
+    await pressControl('radio', 'Deutsch');
+
     await restartApp(simulation);
 
     expect(screen.getByRole(TAB_ROLE, { name: 'Einstellungen' })).toBeOnTheScreen();

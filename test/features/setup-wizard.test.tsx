@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl, RESPONSE_MS } from '../support/actions';
 import { holdPad } from '../support/gestures';
-import { getButton, getGatewayChip, getHeading, readStoredFurniture, withinCard } from '../support/queries';
+import { getButton, getGatewayChip, getHeading, withinCard } from '../support/queries';
 import { renderScenario } from '../support/render-app';
 import { createScenario } from '../support/start-controllers';
+import { readStoredFurniture } from '../support/stored-records';
 import { advanceTime } from '../support/time';
 import { confirmGateway, openGatewayStep, openNodesStep, openScanStep, SEARCH_MS } from '../support/wizard';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/components/ui/accessibility';
-import { emitSpeechEvent, pressButton, pressControl, pressTab, RESPONSE_MS, sayPhrase, setGatewayReachable, speakText, suspendApp } from '../support/actions';
+import { emitSpeechEvent, pressButton, pressTab, sayPhrase, setGatewayReachable, speakText, suspendApp } from '../support/actions';
 import { pressAndroidBack } from '../support/back-button';
 import { getButton, getHeading, queryButton, withinCard } from '../support/queries';
-import { renderRunningApp, renderScenario } from '../support/render-app';
+import { renderScenario } from '../support/render-app';
 import { getMotionCommands } from '../support/start-controllers';
 import { advanceTime } from '../support/time';
 
@@ -21,7 +21,7 @@ describe('microphone permission', () => {
     expect(speech.isListening()).toBe(true);
   });
 
-  it('outranks "No voice phrases yet" when it is denied', async () => {
+  it('takes precedence over "No voice phrases yet" when it is denied', async () => {
     const { permissions } = await renderScenario('empty');
     permissions.statuses.microphone = 'denied';
 
@@ -168,46 +168,5 @@ describe('outcomes without motion', () => {
     await pressButton('Add furniture');
 
     expect(screen.getByRole(TAB_ROLE, { name: 'Add Device' })).toBeSelected();
-  });
-});
-
-describe('spoken stop', () => {
-  const SPOKEN_STOP_HINT = 'Listening. Say “stop” to stop it.';
-
-  it('is off by default, so the microphone is closed during a run', async () => {
-    const { speech } = await renderRunningApp();
-
-    expect(speech.isListening()).toBe(false);
-    expect(screen.queryByText(SPOKEN_STOP_HINT)).not.toBeOnTheScreen();
-  });
-
-  it('stops the motor once it is turned on in Settings', async () => {
-    const simulation = await renderScenario('configured');
-    await pressTab('Settings');
-    await pressControl('switch', 'Spoken stop');
-    await pressTab('Devices');
-    await sayPhrase(simulation, 'open the sofa');
-    expect(withinCard('N1').getByText(SPOKEN_STOP_HINT)).toBeOnTheScreen();
-
-    await emitSpeechEvent(simulation, { type: 'result', transcript: 'please stop', isFinal: false });
-    await advanceTime(RESPONSE_MS);
-
-    expect(simulation.gateway.getMovingNodeIds()).toEqual([]);
-  });
-
-  it('starts nothing for a saved phrase that is heard during a run', async () => {
-    const simulation = await renderRunningApp({ settings: { spokenStopEnabled: true } });
-
-    await speakText(simulation, 'time to read');
-
-    expect(getMotionCommands(simulation)).toMatchObject([{ op: 'run', node: 'N1' }]);
-  });
-
-  it('is no longer mentioned on the card after recognition fails', async () => {
-    const simulation = await renderRunningApp({ settings: { spokenStopEnabled: true } });
-
-    await emitSpeechEvent(simulation, { type: 'error', code: 'network' });
-
-    expect(screen.queryByText(SPOKEN_STOP_HINT)).not.toBeOnTheScreen();
   });
 });

@@ -28,14 +28,21 @@ describe('running card', () => {
     expect(withinCard('N1').getByText('Moving forward · 7 s left')).toBeOnTheScreen();
   });
 
-  it('stays visible until the run ends: the list cannot scroll and the screen stays awake', async () => {
-    const { phone } = await renderRunningApp();
+  it('keeps the list from scrolling until the run ends', async () => {
+    await renderRunningApp();
     expect(screen.getByTestId('device-list')).toHaveProp('scrollEnabled', false);
-    expect(phone.keepAwakeTags.size).toBe(1);
 
     await advanceTime(10_000);
 
     expect(screen.getByTestId('device-list')).toHaveProp('scrollEnabled', true);
+  });
+
+  it('keeps the screen awake until the run ends', async () => {
+    const { phone } = await renderRunningApp();
+    expect(phone.keepAwakeTags.size).toBe(1);
+
+    await advanceTime(10_000);
+
     expect(phone.keepAwakeTags.size).toBe(0);
   });
 

@@ -30,29 +30,29 @@ export function resetSpeechRecognition(): void {
   Object.assign(speechState, createState());
 }
 
-export function emitSpeechEvent(eventName: string, payload: object | null = null): void {
+export function emitNativeEvent(eventName: string, payload: object | null = null): void {
   emitter.emit(eventName, payload);
 }
 
 export function emitResult(transcripts: string[], { isFinal = false } = {}): void {
-  emitSpeechEvent('result', { isFinal, results: transcripts.map(transcript => ({ transcript, confidence: 1, segments: [] })) });
+  emitNativeEvent('result', { isFinal, results: transcripts.map(transcript => ({ transcript, confidence: 1, segments: [] })) });
 }
 
 export function emitEnd(): void {
   speechState.isMicrophoneOpen = false;
-  emitSpeechEvent('audioend');
-  emitSpeechEvent('end');
+  emitNativeEvent('audioend');
+  emitNativeEvent('end');
 }
 
 export function failRecognition(error: string, code?: number): void {
-  emitSpeechEvent('error', { error, message: error, code });
+  emitNativeEvent('error', { error, message: error, code });
   setTimeout(emitEnd, END_LATENCY_MS);
 }
 
 export function endWithNoMatch(): void {
-  emitSpeechEvent('nomatch');
+  emitNativeEvent('nomatch');
   if (Platform.OS === 'android') {
-    emitSpeechEvent('error', { error: 'no-speech', message: 'No speech was detected.', code: ANDROID_ERROR_NO_MATCH });
+    emitNativeEvent('error', { error: 'no-speech', message: 'No speech was detected.', code: ANDROID_ERROR_NO_MATCH });
   }
   emitEnd();
 }
@@ -60,7 +60,7 @@ export function endWithNoMatch(): void {
 function openMicrophone(): void {
   speechState.isMicrophoneOpen = true;
   const eventNames = Platform.OS === 'android' ? ['audiostart', 'start'] : ['start', 'audiostart'];
-  eventNames.forEach(eventName => emitSpeechEvent(eventName));
+  eventNames.forEach(eventName => emitNativeEvent(eventName));
 }
 
 /** The module for `jest.mock`. */

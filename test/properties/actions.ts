@@ -4,7 +4,7 @@ import type { Direction } from '@/lib/furniture/model';
 import type { LifecycleState } from '@/services/app-lifecycle';
 import { selectEmergencyStopNodeIds } from '@/stores/motion-state';
 import { crashControllers, launchControllers } from '../support/start-controllers';
-import { NODES } from './household';
+import { NODES } from './saved-nodes';
 
 /** Time from the end of one process to the start of the next. */
 const RESTART_MS = 1000;

@@ -5,7 +5,7 @@ import type { Direction } from '@/lib/furniture/model';
 import type { Timer } from '@/lib/time';
 import { createScenario, startControllers } from '../support/start-controllers';
 import { applyAction } from './actions';
-import { NODES } from './household';
+import { NODES } from './saved-nodes';
 
 const START_TIME = Date.parse('2027-01-10T12:00:00Z');
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { NODES } from './household';
+import { NODES } from './saved-nodes';
 
 const savedNodeId = fc.constantFrom(...NODES.map(node => node.id));
 

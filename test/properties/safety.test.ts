@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_RUN_SECONDS } from '@/lib/furniture/model';
 import { createStores } from '@/stores/create-stores';
 import { selectEmergencyStopNodeIds } from '@/stores/motion-state';
+import { countResources } from '../support/count-resources';
 import { applyAction } from './actions';
 import { createHarness, endInput, runSteps } from './harness';
 import { faultyLinkSequence, reliableLinkSequence } from './sequences';
@@ -37,16 +38,6 @@ function isRequested(command, request) {
 
 function getStoreStates({ stores }) {
   return Object.values(stores).map(store => store.getState());
-}
-
-function countResources({ link, bluetooth, lifecycle, speech, phone }) {
-  const emitters = [link.frames, link.disconnects, bluetooth.changes, lifecycle.changes];
-  return {
-    timerCount: jest.getTimerCount(),
-    listenerCounts: emitters.map(emitter => emitter.getListenerCount()),
-    keepAwakeTagCount: phone.keepAwakeTags.size,
-    isListening: speech.isListening(),
-  };
 }
 
 it('writes a move only for the current press and at most one run per phrase, and neither after a reconnect', async () => {

@@ -1,8 +1,8 @@
 import type { Action, ActionName } from './actions';
 import fc from 'fast-check';
 import { DIRECTIONS } from '@/lib/furniture/model';
-import { NODES } from './household';
 import { anyNodeId, eventFrame, invalidFrame } from './inbound-frames';
+import { NODES } from './saved-nodes';
 
 /** One action, and the simulated time that passes after it. */
 export type Step = Action & { delayMs: number };

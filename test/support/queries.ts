@@ -1,8 +1,6 @@
 import type { ReactTestInstance } from 'react-test-renderer';
-import type { Simulation } from '../../dev/fakes/create-simulation';
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { furnitureRecord, settingsRecord } from '@/stores/records';
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
@@ -27,19 +25,6 @@ export function getGatewayChip() {
 /** Returns the texts that the screen reader was asked to speak. */
 export function getAnnouncements() {
   return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
-}
-
-export function readStoredFurniture({ storage }: Simulation) {
-  return JSON.parse(storage.items.get(furnitureRecord.key) ?? 'null');
-}
-
-export function readStoredSettings({ storage }: Simulation) {
-  return JSON.parse(storage.items.get(settingsRecord.key) ?? 'null');
-}
-
-/** Returns every value of both stores as one text. */
-export function readStoredText({ storage, secureStorage }: Simulation) {
-  return [...storage.items.values(), ...secureStorage.items.values()].join('\n');
 }
 
 /** Returns the `direction` style that `element` inherits. Yoga ignores it on a `display: contents` view. */

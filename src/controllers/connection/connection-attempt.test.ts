@@ -33,7 +33,7 @@ it('allows the handshake 30 s', async () => {
   expect(link.connectCount).toBe(2);
 });
 
-it('does not wait out the handshake after the link has dropped', async () => {
+it('does not wait for the handshake timeout after the link has dropped', async () => {
   const { gateway, link } = await startWithGateway({ answersInfo: false });
 
   gateway.dropLink();

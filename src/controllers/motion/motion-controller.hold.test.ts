@@ -8,7 +8,7 @@ function pressPad(app, nodeId = 'N1', direction = 'forward') {
 }
 
 /** Holds Forward of N1 until its first `move` is acknowledged. */
-async function startHolding() {
+async function startAppWithHold() {
   const app = await startControllers();
   const releasePad = pressPad(app);
   await jest.advanceTimersByTimeAsync(50);
@@ -71,7 +71,7 @@ describe('while held', () => {
   });
 
   it('renews the lease in time while the round trip varies between 0 and 200 ms', async () => {
-    const app = await startHolding();
+    const app = await startAppWithHold();
 
     for (let index = 0; index < 100; index += 1) {
       app.link.roundTripMs = index * 73 % 201;
@@ -82,7 +82,7 @@ describe('while held', () => {
   });
 
   it('continues after idle, which may answer an earlier stop', async () => {
-    const { gateway } = await startHolding();
+    const { gateway } = await startAppWithHold();
 
     gateway.emitFrame('{"evt":"state","node":"N1","motion":"idle"}');
     await jest.advanceTimersByTimeAsync(1000);
@@ -91,7 +91,7 @@ describe('while held', () => {
   });
 
   it('sends nothing on a tick that fires more than 400 ms after the previous one', async () => {
-    const app = await startHolding();
+    const app = await startAppWithHold();
     const getTimeMs = performance.now.bind(performance);
     jest.spyOn(performance, 'now').mockImplementation(() => getTimeMs() + 300);
 
@@ -102,7 +102,7 @@ describe('while held', () => {
   });
 
   it('keeps the screen awake until release', async () => {
-    const { phone, releasePad } = await startHolding();
+    const { phone, releasePad } = await startAppWithHold();
 
     expect(phone.keepAwakeTags.size).toBe(1);
     releasePad();
@@ -120,7 +120,7 @@ describe('end', () => {
     ['Bluetooth turning off', app => app.bluetooth.setState('off')],
     ['the controllers stopping', app => app.stopControllers()],
   ])('writes stop at once on %s, and nothing after it', async (_, endHold) => {
-    const app = await startHolding();
+    const app = await startAppWithHold();
 
     endHold(app);
     expect(getMotionCommands(app)).toEqual([MOVE, STOP]);
@@ -149,7 +149,7 @@ describe('end', () => {
   });
 
   it('stops after 60 s without a release event', async () => {
-    const { gateway } = await startHolding();
+    const { gateway } = await startAppWithHold();
 
     await jest.advanceTimersByTimeAsync(59_900);
     expect(gateway.getMovingNodeIds()).toEqual(['N1']);
@@ -169,7 +169,7 @@ describe('end', () => {
 
 describe('second press', () => {
   it('stops the previous node first', async () => {
-    const app = await startHolding();
+    const app = await startAppWithHold();
 
     pressPad(app, 'N2');
     await jest.advanceTimersByTimeAsync(100);
@@ -178,7 +178,7 @@ describe('second press', () => {
   });
 
   it('ignores the release of the superseded press', async () => {
-    const app = await startHolding();
+    const app = await startAppWithHold();
     pressPad(app, 'N1', 'backward');
 
     app.releasePad();

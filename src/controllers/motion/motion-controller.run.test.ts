@@ -13,7 +13,7 @@ const STOP = { op: 'stop', node: 'N1' };
 
 const getEmergencyStopNodeIds = ({ stores }) => [...selectEmergencyStopNodeIds(stores.motion.getState())];
 
-async function startRunning() {
+async function startAppWithRun() {
   const app = await startControllers();
   await startRun(app);
   return app;
@@ -40,7 +40,7 @@ it('does not start behind the lock screen', async () => {
 });
 
 it('keeps the screen awake until the run ends', async () => {
-  const { phone } = await startRunning();
+  const { phone } = await startAppWithRun();
 
   expect(phone.keepAwakeTags.size).toBe(1);
   await jest.advanceTimersByTimeAsync(10_000);
@@ -48,7 +48,7 @@ it('keeps the screen awake until the run ends', async () => {
 });
 
 it('writes stop at once and hides the button on emergency stop', async () => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   app.controllers.motion.pressEmergencyStop('N1');
 
@@ -57,7 +57,7 @@ it('writes stop at once and hides the button on emergency stop', async () => {
 });
 
 it('ignores presses for 700 ms after emergency stop disappears', async () => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
   app.controllers.motion.pressEmergencyStop('N1');
 
   await jest.advanceTimersByTimeAsync(699);
@@ -67,7 +67,7 @@ it('ignores presses for 700 ms after emergency stop disappears', async () => {
 });
 
 it('stops the motor when a late idle ends the run', async () => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   app.gateway.emitFrame('{"evt":"state","node":"N1","motion":"idle"}');
   await jest.advanceTimersByTimeAsync(100);
@@ -81,7 +81,7 @@ it.each([
   ['an unknown motion value', app => app.gateway.emitFrame('{"evt":"state","node":"N1","motion":"calibrating"}')],
   ['stopHold', app => app.controllers.motion.stopHold()],
 ])('continues after %s', async (_, emitInput) => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   emitInput(app);
   await jest.advanceTimersByTimeAsync(100);
@@ -90,7 +90,7 @@ it.each([
 });
 
 it.each([-3_600_000, 0, 3_600_000])('ends at its deadline without idle, with the wall clock shifted by %i ms', async (offsetMs) => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
   app.gateway.reportsIdle = false;
   jest.setSystemTime(Date.now() + offsetMs);
 
@@ -102,7 +102,7 @@ it.each([-3_600_000, 0, 3_600_000])('ends at its deadline without idle, with the
 });
 
 it('stops with a toast when the app leaves the foreground', async () => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   app.lifecycle.setState('background');
 
@@ -122,7 +122,7 @@ it('stops a run that arrived without an acknowledgement', async () => {
 });
 
 it('keeps emergency stop after link loss until it is pressed', async () => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   app.gateway.setReachable(false);
   expect(getEmergencyStopNodeIds(app)).toEqual(['N1']);

@@ -2,7 +2,7 @@ import { createScenario, getMotionCommands, startControllers, startRun } from '.
 
 const getMotionOps = app => getMotionCommands(app).map(command => command.op);
 
-async function startRunning(settings) {
+async function startAppWithRun(settings) {
   const app = await startControllers(createScenario('configured', { settings: { spokenStopEnabled: true, ...settings } }));
   await startRun(app);
   return app;
@@ -23,7 +23,7 @@ it.each([
   ['fr', 'mais arrete !'],
   ['ru', 'stop'],
 ])('stops the run on a stop word anywhere in an interim result: %s "%s"', async (speechLanguage, transcript) => {
-  const app = await startRunning({ speechLanguage });
+  const app = await startAppWithRun({ speechLanguage });
 
   app.speech.emit({ type: 'result', transcript, isFinal: false });
 
@@ -31,7 +31,7 @@ it.each([
 });
 
 it.each(['time to read', 'stopwatch', 'dur'])('ignores "%s" in English', async (transcript) => {
-  const app = await startRunning();
+  const app = await startAppWithRun();
 
   app.speech.emit({ type: 'result', transcript, isFinal: true });
 
@@ -39,7 +39,7 @@ it.each(['time to read', 'stopwatch', 'dur'])('ignores "%s" in English', async (
 });
 
 it.each([{ type: 'end' }, { type: 'error', code: 'nothingHeard' }])('is inactive after %j until it has restarted', async (event) => {
-  const { speech, stores } = await startRunning();
+  const { speech, stores } = await startAppWithRun();
 
   speech.emit(event);
   expect(stores.voice.getState().isSpokenStopActive).toBe(false);
@@ -48,7 +48,7 @@ it.each([{ type: 'end' }, { type: 'error', code: 'nothingHeard' }])('is inactive
 });
 
 it('does not restart after an error that would recur', async () => {
-  const { speech } = await startRunning();
+  const { speech } = await startAppWithRun();
 
   speech.emit({ type: 'error', code: 'network' });
   await jest.advanceTimersByTimeAsync(1000);
@@ -57,7 +57,7 @@ it('does not restart after an error that would recur', async () => {
 });
 
 it('closes the microphone when the run ends', async () => {
-  const { speech, stores } = await startRunning();
+  const { speech, stores } = await startAppWithRun();
 
   await jest.advanceTimersByTimeAsync(10_000);
 

@@ -167,7 +167,7 @@ describe('microphone permission', () => {
     expect(speech.isListening()).toBe(true);
   });
 
-  it('outranks the other states when denied', async () => {
+  it('takes precedence over the other states when denied', async () => {
     const app = await startControllers(createScenario('empty'));
     app.permissions.statuses.microphone = 'denied';
 

@@ -2,8 +2,8 @@ import type { RecognitionEvent } from './recognition-queue';
 import { PLATFORMS, setPlatform } from '../../../../test/library-mocks/platform';
 import {
   emitEnd,
+  emitNativeEvent,
   emitResult,
-  emitSpeechEvent,
   END_LATENCY_MS,
   endWithNoMatch,
   failRecognition,
@@ -69,7 +69,7 @@ describe.each(PLATFORMS)('recognition queue on %s', (platform) => {
   it.each([[-2, 0], [5, 0.5], [12, 1]])('reports volume %d as level %d', async (value, level) => {
     const { events } = await startRecognition();
 
-    emitSpeechEvent('volumechange', { value });
+    emitNativeEvent('volumechange', { value });
 
     expect(events.at(-1)).toEqual({ type: 'volume', level });
   });
@@ -154,7 +154,7 @@ describe.each(PLATFORMS)('recognition queue on %s', (platform) => {
   it.each([
     ['result', () => emitResult(['open'], { isFinal: true })],
     ['end', emitEnd],
-    ['aborted error', () => emitSpeechEvent('error', { error: 'aborted' })],
+    ['aborted error', () => emitNativeEvent('error', { error: 'aborted' })],
   ])('does not attribute a late %s to the next recognition', async (_, emitLateEvent) => {
     const { queue, session } = await startRecognition();
     session.abort();
@@ -168,7 +168,7 @@ describe.each(PLATFORMS)('recognition queue on %s', (platform) => {
   });
 
   it('starts the next recognition when an error is never followed by end', async () => {
-    speechState.startFault = () => emitSpeechEvent('error', { error: 'not-allowed' });
+    speechState.startFault = () => emitNativeEvent('error', { error: 'not-allowed' });
     const { queue } = await startRecognition();
     speechState.startFault = null;
 
