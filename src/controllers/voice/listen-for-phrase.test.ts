@@ -129,3 +129,12 @@ describe('outcome', () => {
     expect(outcomes).toEqual([]);
   });
 });
+
+it('reports no transcript if recognition ends without any final result', () => {
+  const { speech, outcomes } = startListening();
+  emitInterim(speech, 'open');
+
+  speech.emit({ type: 'end' });
+
+  expect(outcomes).toEqual([{ failure: 'unavailable' }]);
+});

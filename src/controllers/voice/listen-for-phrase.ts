@@ -26,6 +26,7 @@ type ListeningOptions = {
 export function listenForPhrase({ speech, index, onTranscript, onVolume, onOutcome }: ListeningOptions): () => void {
   let lastTranscript = '';
   let lastKey = '';
+  let hasFinalResult = false;
   let stopCause: 'silence' | 'limit' | null = null;
   let silenceTimer: Timer | undefined;
   let finalResultTimer: Timer | undefined;
@@ -50,7 +51,9 @@ export function listenForPhrase({ speech, index, onTranscript, onVolume, onOutco
     if (lastKey === '')
       return reportOutcome({ failure: 'nothingHeard' });
     // The limit came before the silence that ends an utterance, so its last words may be missing.
-    reportOutcome(stopCause === 'limit' ? { failure: 'truncated' } : { transcript: lastTranscript });
+    if (stopCause === 'limit')
+      return reportOutcome({ failure: 'truncated' });
+    reportOutcome(hasFinalResult ? { transcript: lastTranscript } : { failure: 'unavailable' });
   }
 
   function requestFinalResult(cause: 'silence' | 'limit'): void {
@@ -63,14 +66,17 @@ export function listenForPhrase({ speech, index, onTranscript, onVolume, onOutco
 
   function handleResult(transcript: string, isFinal: boolean): void {
     const key = normalizePhrase(transcript, index.language);
-    // After an empty final result, the last interim result counts if recognition ends normally.
-    if (key === '')
+    if (key === '') {
+      // After an empty final result, the last interim result counts if recognition ends normally.
+      hasFinalResult ||= isFinal;
       return;
+    }
     if (key !== lastKey) {
       const silenceMs = isCompletePhrase(index, transcript) ? COMPLETE_PHRASE_SILENCE_MS : SILENCE_MS;
       clearTimeout(silenceTimer);
       silenceTimer = setTimeout(() => requestFinalResult('silence'), silenceMs);
     }
+    hasFinalResult = isFinal;
     lastKey = key;
     lastTranscript = transcript.trim();
     onTranscript(lastTranscript);
