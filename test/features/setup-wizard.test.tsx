@@ -196,3 +196,13 @@ describe('finishing the wizard', () => {
     expect(getGatewayChip()).toHaveTextContent(/Connected/);
   });
 });
+
+it('keeps a nickname when the selected furniture type is tapped again', async () => {
+  await openNodesStep();
+  await pressControl('checkbox', 'Motor board N1');
+  await enterText('Nickname', 'Recliner 7');
+
+  await pressControl('radio', 'Recliner');
+
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Recliner 7');
+});

@@ -26,7 +26,7 @@ export function useNodeDraftActions(): NodeDraftActions {
       setup.saveNodeDraft({ ...draft ?? createDraft(nodeId, DEFAULT_NODE_SETTINGS.furnitureType), ...changes });
     },
     changeFurnitureType(draft, furnitureType) {
-      const isRenamed = isDefaultNickname(t, draft.furnitureType, draft.nickname);
+      const isRenamed = furnitureType !== draft.furnitureType && isDefaultNickname(t, draft.furnitureType, draft.nickname);
       setup.saveNodeDraft(isRenamed ? createDraft(draft.id, furnitureType) : { ...draft, furnitureType });
     },
   };
