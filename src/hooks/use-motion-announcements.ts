@@ -1,13 +1,9 @@
 import type { MotionState } from '@/stores/motion-state';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectFailedStop } from '@/stores/motion-state';
+import { selectHasFailedStop } from '@/stores/motion-state';
 import { useAnnounce } from './use-announce';
 import { useControllers } from './use-controllers';
-
-function hasFailedStop(state: MotionState): boolean {
-  return state.pendingStops.some(stop => selectFailedStop(state, stop.nodeId));
-}
 
 /** Tells screen reader users when motion starts, ends, or could not be stopped. */
 export function useMotionAnnouncements(): void {
@@ -19,7 +15,7 @@ export function useMotionAnnouncements(): void {
     function describeMotion(state: MotionState): string | null {
       if (state.activeMotion)
         return t(`motion.movingDirection.${state.activeMotion.direction}`);
-      if (hasFailedStop(state))
+      if (selectHasFailedStop(state))
         return t('motion.mayStillMove');
       return state.pendingStops.length === 0 ? t('motion.stopped') : null;
     }

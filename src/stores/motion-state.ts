@@ -37,6 +37,10 @@ function mayStillBeMoving(stop: PendingStop): boolean {
   return stop.hasFailed && !stop.isIdleReported && !stop.isSuperseded;
 }
 
+export function selectHasFailedStop({ pendingStops }: MotionState): boolean {
+  return pendingStops.some(mayStillBeMoving);
+}
+
 /** Returns the pending stop of the node if its card has to warn that the motor may still be running. */
 export function selectFailedStop({ pendingStops }: MotionState, nodeId: string): PendingStop | null {
   return pendingStops.find(stop => stop.nodeId === nodeId && mayStillBeMoving(stop)) ?? null;

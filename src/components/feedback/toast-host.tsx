@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnounce } from '@/hooks/use-announce';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useControllers } from '@/hooks/use-controllers';
-import { selectIsRunActive } from '@/stores/motion-state';
+import { selectHasFailedStop, selectIsRunActive } from '@/stores/motion-state';
 import { FADE_IN } from '../ui/animation';
 import { Notice } from '../ui/notice';
 
@@ -33,10 +33,14 @@ const TOAST_TYPES: Record<ToastKey, ToastType> = {
   pinRemoved: 'success',
   pinSaved: 'success',
   saveFailed: 'danger',
+  stopFailed: 'danger',
   stoppedLeftApp: 'warning',
   stoppedLeftList: 'warning',
   stoppedToListen: 'warning',
 };
+
+/** These toasts say that a run has stopped, which is untrue while its stop has failed. */
+const STOPPED_KEYS: ToastKey[] = ['stoppedLeftApp', 'stoppedLeftList', 'stoppedToListen'];
 
 /** A tap dismisses the toast. It must not pass through, because a hold pad can be behind it. */
 function Toast({ message }: MessageComponentProps): ReactNode {
@@ -67,21 +71,23 @@ export function ToastHost(): ReactNode {
   const isInactive = useAppStore('system', system => system.isInactive);
   const isLocked = useAppStore('lock', lock => lock.status !== 'unlocked');
   const toast = useAppStore('toast', state => isRunning || isInactive || isLocked ? null : state.toast);
+  const isOutdated = useAppStore('motion', motion => !!toast && STOPPED_KEYS.includes(toast.key) && selectHasFailedStop(motion));
 
   useEffect(() => {
     if (!toast)
       return;
     const flashMessage = flashMessageRef.current;
-    const message = t(`toast.${toast.key}.title`);
-    const description = t(`toast.${toast.key}.body`);
-    flashMessage?.showMessage({ message, description, type: TOAST_TYPES[toast.key] });
+    const key = isOutdated ? 'stopFailed' : toast.key;
+    const message = t(`toast.${key}.title`);
+    const description = t(`toast.${key}.body`);
+    flashMessage?.showMessage({ message, description, type: TOAST_TYPES[key] });
     announce(`${message}. ${description}`);
     const timer = setTimeout(stores.toast.hide, TOAST_DURATION_MS);
     return () => {
       clearTimeout(timer);
       flashMessage?.hideMessage();
     };
-  }, [toast, t, announce, stores]);
+  }, [toast, isOutdated, t, announce, stores]);
 
   // The library's own animation ignores the reduce-motion setting.
   return <FlashMessage ref={flashMessageRef} position="top" animated={false} autoHide={false} MessageComponent={Toast} />;

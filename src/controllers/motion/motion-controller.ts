@@ -78,7 +78,7 @@ export function createMotionController(
   }
 
   function beginMotion(motion: Motion, command: Command, limitMs: number): void {
-    pendingStops.enqueueUnacknowledged();
+    pendingStops.enqueueBeforeMotion(motion.nodeId);
     endMotion();
     limitTimer = setTimeout(endMotion, limitMs);
     // A `move` is written before any rendering, and a `run` only once its emergency stop exists.

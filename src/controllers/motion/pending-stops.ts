@@ -21,8 +21,8 @@ type PendingStops = {
   add: (stop: NewPendingStop) => void;
   /** Starts a new series of attempts, at the user's request. */
   resend: (nodeId: string) => void;
-  /** Queues every unacknowledged stop again, so that motion queued after it starts only if it is acknowledged. */
-  enqueueUnacknowledged: () => void;
+  /** Queues the pending stops ahead of new motion of `nodeId`, which then starts only if they are acknowledged. */
+  enqueueBeforeMotion: (nodeId: string) => void;
   /** Ends the attempts for `nodeId`, which would stop its new motion. */
   supersede: (nodeId: string) => void;
   removeAll: () => void;
@@ -150,8 +150,10 @@ export function createPendingStops(stores: Stores, queue: CommandQueue, connecti
         sendStop(nodeId);
       updateStop(nodeId, { keepsEmergencyStop: false });
     },
-    enqueueUnacknowledged() {
-      getStops().filter(stop => !stop.isAcknowledged).forEach(stop => queue.enqueue({ op: 'stop', node: stop.nodeId }));
+    enqueueBeforeMotion(nodeId) {
+      getStops()
+        .filter(stop => stop.nodeId !== nodeId || !stop.isAcknowledged)
+        .forEach(stop => queue.enqueue({ op: 'stop', node: stop.nodeId }));
     },
     supersede(nodeId) {
       clearTimeout(retryTimers.get(nodeId));

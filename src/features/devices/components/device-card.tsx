@@ -58,7 +58,7 @@ export const DeviceCard = memo(({ node, hasLargeIllustration }: Props): ReactNod
         />
       )}
       {motion?.kind === 'run' && <RunProgress run={motion} />}
-      <FailedStopNotice nodeId={node.id} />
+      <FailedStopNotice nodeId={node.id} hasEmergencyStop={hasEmergencyStop} />
       {hasEmergencyStop ? <EmergencyStopButton nodeId={node.id} /> : <HoldPads node={node} />}
       {availability === 'offline' && !hasEmergencyStop && (
         <Button

@@ -9,7 +9,7 @@ import { useControllers } from '@/hooks/use-controllers';
 import { selectFailedStop } from '@/stores/motion-state';
 
 /** Warns while the stop of the node's run is unconfirmed. It renders nothing otherwise. */
-export function FailedStopNotice({ nodeId }: { nodeId: string }): ReactNode {
+export function FailedStopNotice({ nodeId, hasEmergencyStop }: { nodeId: string; hasEmergencyStop?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { motion } = useControllers();
   const isConnected = useIsConnected();
@@ -19,7 +19,7 @@ export function FailedStopNotice({ nodeId }: { nodeId: string }): ReactNode {
   return stop && (
     <>
       <StopWarning text={t('motion.mayStillMove')} detail={t('motion.secondsLeft', { seconds })} />
-      {isConnected && !stop.keepsEmergencyStop && (
+      {isConnected && !hasEmergencyStop && (
         <Button variant="destructive" label={t('motion.sendStopAgain')} onPress={() => motion.pressEmergencyStop(nodeId)} />
       )}
     </>
