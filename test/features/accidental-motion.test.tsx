@@ -43,3 +43,15 @@ it('does not listen if the list is left before the overlay has opened', async ()
 
   expect(speech.isListening()).toBe(false);
 });
+
+it('starts nothing during a long series of taps on emergency stop', async () => {
+  const { gateway } = await renderRunningApp();
+  await touchEmergencyStop();
+
+  for (let tapCount = 0; tapCount < 8; tapCount += 1) {
+    await advanceTime(300);
+    await (await holdPad('Corner Sofa, Forward')).release();
+  }
+
+  expect(gateway.receivedCommands.filter(command => command.op === 'move')).toEqual([]);
+});

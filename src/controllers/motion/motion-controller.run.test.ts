@@ -56,14 +56,14 @@ it('writes stop at once and hides the button on emergency stop', async () => {
   expect(getEmergencyStopNodeIds(app)).toEqual([]);
 });
 
-it('ignores presses for 700 ms after emergency stop disappears', async () => {
+it.each([['ignores', 699], ['accepts', 700]])('%s a first press %i ms after emergency stop', async (outcome, delayMs) => {
   const app = await startAppWithRun();
   app.controllers.motion.pressEmergencyStop('N1');
+  await jest.advanceTimersByTimeAsync(delayMs);
 
-  await jest.advanceTimersByTimeAsync(699);
-  expect(app.controllers.motion.startHold(getNode(app, 'N1'), 'forward')).toBeNull();
-  await jest.advanceTimersByTimeAsync(1);
-  expect(app.controllers.motion.startHold(getNode(app, 'N1'), 'forward')).not.toBeNull();
+  const releaseHold = app.controllers.motion.startHold(getNode(app, 'N1'), 'forward');
+
+  expect(releaseHold !== null).toBe(outcome === 'accepts');
 });
 
 it('stops the motor when a late idle ends the run', async () => {

@@ -21,6 +21,8 @@ const MOVE_INTERVAL_MS = 150;
 const MAX_HOLD_MS = 60_000;
 /** Pads appear where emergency stop was, and a repeated tap must not start them. */
 const PAD_GUARD_MS = 700;
+/** Each ignored press extends the guard, so that a whole series of taps starts nothing. */
+const REPEATED_TAP_INTERVAL_MS = 450;
 const KEEP_AWAKE_TAG = 'divan-motion';
 
 export type MotionTarget = Pick<FurnitureNode, 'id' | 'isDirectionReversed'>;
@@ -118,7 +120,11 @@ export function createMotionController(
   }
 
   function beginHold(node: MotionTarget, direction: Direction, mode: 'continuous' | 'step'): ReleaseHold | null {
-    if (!canMove(node.id) || getRemainingMs(padGuardDeadline) > 0)
+    if (getRemainingMs(padGuardDeadline) > 0) {
+      ignorePresses(REPEATED_TAP_INTERVAL_MS);
+      return null;
+    }
+    if (!canMove(node.id))
       return null;
     const hold: Motion = { kind: 'hold', nodeId: node.id, direction };
     const move: Command = { op: 'move', node: node.id, dir: getWireDirection(node, direction), ms: MOVE_LEASE_MS };
