@@ -64,3 +64,16 @@ test('dragging the run time slider to its end selects 60 s', async ({ app, page 
 
   await expect(slider).toHaveAttribute('aria-valuenow', '60');
 });
+
+test('a pad stays in place when its hold ends the run of the card above', async ({ app, page }) => {
+  await app.openScenario('configured');
+  await app.sayPhrase('open the sofa');
+  await app.getButton('motion.emergencyStop').hover();
+  const pad = page.getByRole('button', { name: 'Reading Chair, Forward' });
+  const initialBox = await pad.boundingBox();
+
+  await app.holdPad(pad);
+  await expect.poll(app.getMovingNodeIds).toEqual(['N2']);
+
+  expect(Math.abs((await pad.boundingBox()).y - initialBox.y)).toBeLessThan(1);
+});

@@ -3,7 +3,9 @@ import type { RootStackParamList, TabParamList } from '@/lib/routes';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DoubleTapGuardContext } from '@/components/ui/double-tap-guard';
 import { SheetProvider } from '@/components/ui/sheet-provider';
 import { useThemeColors } from '@/components/ui/theme-colors';
 import { DeviceAddScreen } from '@/features/devices/device-add-screen';
@@ -37,11 +39,16 @@ export function RootNavigator(): ReactNode {
   const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
   const animation = useReducedMotion() ? 'none' : 'default';
   const isWizardOpen = useAppStore('setup', setup => setup.isOpen);
+  const doubleTapGuard = use(DoubleTapGuardContext);
   useMotionAnnouncements();
 
   return (
     <SheetProvider>
-      <NavigationContainer direction={direction} theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <NavigationContainer
+        direction={direction}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+        onStateChange={doubleTapGuard?.blockLastTap}
+      >
         {/* A back swipe from anywhere on the screen would compete with the pads and the slider. */}
         <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
           {isWizardOpen

@@ -26,7 +26,7 @@ export function GatewayChip({ showsNickname = false }: { showsNickname?: boolean
       <StatusDot color={STATUS_COLORS[status]} />
       {showsNickname && nickname !== undefined && (
         <>
-          <Text variant="caption" weight="semibold" numberOfLines={1} className="max-w-24 shrink">{nickname}</Text>
+          <Text variant="caption" weight="semibold" numberOfLines={1} className="shrink">{nickname}</Text>
           <Text variant="caption" weight="semibold" aria-hidden className="-mx-0.5">·</Text>
         </>
       )}

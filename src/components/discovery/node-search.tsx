@@ -37,12 +37,12 @@ export function NodeSearch({ rowCount, children }: PropsWithChildren<{ rowCount:
   return (
     <>
       {rowCount === 0 && <EmptyResult cause={gatewayStatus === 'offline' ? 'gatewayOffline' : searchState} />}
-      {children}
       {isLimitExceeded && (
         <Text role="alert" weight="medium" color="warning" className="text-center">
           {t('discovery.limitExceeded', { maxCount: MAX_NODE_COUNT })}
         </Text>
       )}
+      {children}
       {gatewayStatus === 'connected' && status !== 'idle' && (
         <View>
           <SearchProgress isSearching={status === 'searching'} deadline={deadline} onSearchAgain={startDiscovery} />

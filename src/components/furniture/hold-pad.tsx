@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { MotionController, MotionTarget, ReleaseHold } from '@/controllers/motion/motion-controller';
 import type { Direction } from '@/lib/furniture/model';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -27,6 +27,7 @@ const padStyle = tv({
       medium: 'min-h-28 gap-1 rounded-sheet border border-border bg-card shadow-soft',
       large: 'min-h-46 gap-2 rounded-sheet border border-border bg-card shadow-soft',
     },
+    isTouched: { true: 'bg-track' },
     isHeld: { true: 'border-accent bg-accent shadow-glow' },
     isDisabled: { true: 'opacity-40' },
   },
@@ -43,6 +44,7 @@ export function HoldPad({ node, direction, size }: { node: PadNode; direction: D
   const isHeld = useAppStore('motion', ({ activeMotion }) => (
     activeMotion?.kind === 'hold' && activeMotion.nodeId === node.id && activeMotion.direction === direction
   ));
+  const [isTouched, setIsTouched] = useState(false);
   const releaseRef = useRef<ReleaseHold | null>(null);
   const releasePad = useCallback(() => releaseRef.current?.(), []);
 
@@ -62,7 +64,10 @@ export function HoldPad({ node, direction, size }: { node: PadNode; direction: D
     ? Gesture.Pan().activateAfterLongPress(LIST_ACTIVATION_DELAY_MS)
     : Gesture.LongPress().minDuration(0).maxDistance(MAX_DRIFT_DISTANCE);
   gesture.withTestId(testId).enabled(!isDisabled).shouldCancelWhenOutside(true).runOnJS(true);
-  gesture.onStart(() => pressPad(motion.startHold)).onFinalize(releasePad);
+  gesture.onBegin(() => setIsTouched(true)).onStart(() => pressPad(motion.startHold)).onFinalize(() => {
+    releasePad();
+    setIsTouched(false);
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -75,7 +80,7 @@ export function HoldPad({ node, direction, size }: { node: PadNode; direction: D
         aria-busy={isHeld}
         accessibilityHint={t('motion.padHint')}
         accessibilityActions={declareActions('activate')}
-        className={padStyle({ size, isHeld, isDisabled })}
+        className={padStyle({ size, isTouched: isTouched && !isDisabled, isHeld, isDisabled })}
         // TalkBack sends the action, and VoiceOver the tap.
         onAccessibilityAction={() => pressPad(motion.startStep)}
         onAccessibilityTap={() => pressPad(motion.startStep)}

@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION } from './animation';
+import { useDoubleTapGuard } from './double-tap-guard';
 import { SheetCountContext } from './sheet-context';
 import { useBackHandler } from './use-back-handler';
 
@@ -90,6 +91,7 @@ export function Sheet(props: Props): ReactNode {
     setSurface({ key: isOpen ? surface.key + 1 : surface.key, isOpen, isMounted: true });
 
   useBackHandler(isOpen, onClose);
+  useDoubleTapGuard(isOpen);
 
   useEffect(() => {
     if (!surface.isMounted)

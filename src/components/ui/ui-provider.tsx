@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useCSSVariable, useUniwind } from 'uniwind';
 import { useIsRightToLeft } from '@/lib/i18n/use-language';
 import { DirectionView } from './direction-view';
+import { DoubleTapGuardProvider } from './double-tap-guard-provider';
 import { COLOR_TOKENS, ThemeColorsContext } from './theme-colors';
 
 const COLOR_VARIABLES = COLOR_TOKENS.map(token => `--color-${token}`);
@@ -28,7 +29,9 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
         <KeyboardProvider>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
           <ThemeColorsContext value={colors}>
-            <DirectionView direction={isRightToLeft ? 'rtl' : 'ltr'} className="flex-1">{children}</DirectionView>
+            <DoubleTapGuardProvider>
+              <DirectionView direction={isRightToLeft ? 'rtl' : 'ltr'} className="flex-1">{children}</DirectionView>
+            </DoubleTapGuardProvider>
           </ThemeColorsContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -4,23 +4,20 @@ import type { DeviceListSection, TabParamList } from '@/lib/routes';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ConnectionNotice } from '@/components/connection/connection-notice';
-import { GatewayChip } from '@/components/connection/gateway-chip';
-import { Screen, ScreenTitle } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useIsCompact } from '@/components/ui/use-is-compact';
 import { useControllers } from '@/hooks/use-controllers';
 import { useIsGatewaySaved } from '@/hooks/use-is-gateway-saved';
 import { AddDeviceSection } from './components/add-device-section';
 import { CardScrollView } from './components/card-scroll-view';
 import { EmptyState } from './components/empty-state';
 import { FurnitureSection } from './components/furniture-section';
+import { ListHeader } from './components/list-header';
 
 export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Devices'>): ReactNode {
   const { t } = useTranslation();
   const { motion, setup, voice } = useControllers();
-  const isCompact = useIsCompact();
   const isGatewaySaved = useIsGatewaySaved();
   const { section } = route.params;
   const selectSection = (nextSection: DeviceListSection): void => navigation.setParams({ section: nextSection });
@@ -38,10 +35,7 @@ export function DeviceListScreen({ route, navigation }: BottomTabScreenProps<Tab
   return (
     <Screen hasTabBar>
       <CardScrollView>
-        <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1">
-          <ScreenTitle className="shrink">{t('tabs.Devices')}</ScreenTitle>
-          <GatewayChip showsNickname={!isCompact} />
-        </View>
+        <ListHeader />
         <SegmentedControl
           itemRole="tab"
           options={[{ value: 'furniture', label: t('devices.myFurniture') }, { value: 'add', label: t('devices.addDevice') }]}

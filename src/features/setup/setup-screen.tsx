@@ -6,6 +6,7 @@ import { LanguageSheet } from '@/components/language/language-sheet';
 import { SLIDE_IN } from '@/components/ui/animation';
 import { Button, IconButton } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Screen, ScreenHeader } from '@/components/ui/screen';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { useSheet } from '@/components/ui/use-sheet';
@@ -26,6 +27,7 @@ export function SetupScreen(): ReactNode {
   const [leaveSheet, openLeaveSheet] = useSheet();
   const isFirstStep = step === 'welcome';
 
+  useDoubleTapGuard(step);
   useBackHandler(!isFirstStep || hasInput, isFirstStep ? openLeaveSheet : setup.openPreviousStep);
 
   const exitAction = <Button variant="plain" size="small" label={t('setup.later')} onPress={hasInput ? openLeaveSheet : setup.leaveWizard} />;

@@ -8,10 +8,12 @@ import { NodeSummary } from '@/components/furniture/node-summary';
 import { FurnitureIllustration } from '@/components/illustrations/furniture-illustration';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useAppStore } from '@/hooks/use-app-store';
 import { isUnreachable, useNodeAvailability } from '@/hooks/use-availability';
 import { useControllers } from '@/hooks/use-controllers';
 import { selectEmergencyStopNodeIds, selectNodeMotion, selectPriorityNodeId } from '@/stores/motion-state';
+import { useRetainedHeight } from '../hooks/use-retained-height';
 import { CardStatus } from './card-status';
 import { EmergencyStopButton } from './emergency-stop-button';
 import { FailedStopNotice } from './failed-stop-notice';
@@ -30,6 +32,9 @@ export const DeviceCard = memo(({ node, hasLargeIllustration }: Props): ReactNod
   const motion = useAppStore('motion', state => selectNodeMotion(state, node.id));
   const hasPriority = useAppStore('motion', state => selectPriorityNodeId(state) === node.id);
   const hasEmergencyStop = useAppStore('motion', state => selectEmergencyStopNodeIds(state).has(node.id));
+  const retainedHeightProps = useRetainedHeight(hasEmergencyStop);
+  // "Check again" disappears when it is pressed, and the next card moves up.
+  useDoubleTapGuard(availability === 'offline');
   const isGray = isUnreachable(availability);
   const idleVariant = availability === 'offline' ? 'dashed' : 'plain';
 
@@ -39,6 +44,7 @@ export const DeviceCard = memo(({ node, hasLargeIllustration }: Props): ReactNod
       testID={`card-${node.id}`}
       variant={motion ? 'highlighted' : idleVariant}
       className="gap-3 p-3"
+      {...retainedHeightProps}
     >
       <NodeSummary
         title={node.nickname}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { DoubleTapGuardContext } from '@/components/ui/double-tap-guard';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useControllers } from '@/hooks/use-controllers';
@@ -13,12 +14,15 @@ const FOCUS_DELAY_MS = 100;
 export function EmergencyStopButton({ nodeId }: { nodeId: string }): ReactNode {
   const { t } = useTranslation();
   const { motion } = useControllers();
+  const doubleTapGuard = use(DoubleTapGuardContext);
   const buttonRef = useRef<View>(null);
   const stopRun = (): void => motion.pressEmergencyStop(nodeId);
 
   // The gesture acts on touch-down, even while another finger is on the screen. `onPress` serves screen readers.
   const gesture = Gesture.LongPress().minDuration(0).withTestId('emergency-stop').runOnJS(true);
   gesture.onStart(stopRun);
+
+  useEffect(() => doubleTapGuard?.unblockTaps(), [doubleTapGuard]);
 
   useEffect(() => {
     const timer = setTimeout(() => {
