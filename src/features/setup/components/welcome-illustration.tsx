@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { FurnitureIllustration } from '@/components/illustrations/furniture-illustration';
@@ -12,7 +12,8 @@ const MIN_SIZE = 104;
 const MAX_SIZE = 288;
 
 export function WelcomeIllustration(): ReactNode {
-  const size = clamp(useSafeAreaFrame().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
+  const { fontScale } = useWindowDimensions();
+  const size = clamp(useSafeAreaFrame().height - RESERVED_HEIGHT * fontScale, MIN_SIZE, MAX_SIZE);
   return (
     <DirectionView direction="ltr" className="items-center">
       <View className="items-center justify-center rounded-full bg-accent/15" style={{ width: size, height: size }}>
