@@ -30,7 +30,7 @@ export function GatewayChip({ showsNickname = false }: { showsNickname?: boolean
           <Text variant="caption" weight="semibold" aria-hidden className="-mx-0.5">·</Text>
         </>
       )}
-      <Text variant="caption" weight="semibold">{t(`connection.status.${status}`)}</Text>
+      <Text variant="caption" weight="semibold" className="shrink-0">{t(`connection.status.${status}`)}</Text>
     </Chip>
   );
 }
