@@ -15,6 +15,8 @@ async function listenAndEmit(app: AppDriver, event: SpeechEvent) {
 async function startRun(app: AppDriver) {
   await app.sayPhrase(await readFirstPhrase(app));
   await app.getButton('motion.emergencyStop').waitFor();
+  // A jump of the clock before the acknowledgement would time the write out.
+  await app.page.clock.runFor(200);
 }
 
 export const voiceFlows: Flow[] = [
