@@ -5,7 +5,7 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { createDefaultNickname, isDefaultNickname } from '@/components/furniture/default-nickname';
+import { getNicknameForType } from '@/components/furniture/default-nickname';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useSpeechLanguage } from '@/hooks/use-speech-language';
 import { validateNickname } from '@/lib/furniture/text-rules';
@@ -48,8 +48,7 @@ export function useFurnitureForm(node: NewNode): FurnitureFormState {
   };
 
   function setFurnitureType(furnitureType: FurnitureType): void {
-    if (furnitureType !== values.furnitureType && isDefaultNickname(t, values.furnitureType, values.nickname))
-      form.setFieldValue('nickname', createDefaultNickname(t, furnitureType, otherNodes.map(other => other.nickname)));
+    form.setFieldValue('nickname', getNicknameForType(t, values, furnitureType, otherNodes.map(other => other.nickname)));
     form.setFieldValue('furnitureType', furnitureType);
   }
 

@@ -1,7 +1,7 @@
 import type { FurnitureType } from '@/lib/furniture/model';
 import type { NodeDraft } from '@/stores/setup-state';
 import { useTranslation } from 'react-i18next';
-import { createDefaultNickname, isDefaultNickname } from '@/components/furniture/default-nickname';
+import { createDefaultNickname, getNicknameForType } from '@/components/furniture/default-nickname';
 import { useControllers } from '@/hooks/use-controllers';
 import { DEFAULT_NODE_SETTINGS } from '@/lib/furniture/model';
 
@@ -15,19 +15,23 @@ export function useNodeDraftActions(): NodeDraftActions {
   const { t } = useTranslation();
   const { setup, stores } = useControllers();
 
-  function createDraft(id: string, furnitureType: FurnitureType): NodeDraft {
-    const otherNicknames = stores.setup.getState().nodeDrafts.filter(draft => draft.id !== id).map(draft => draft.nickname);
-    return { id, furnitureType, nickname: createDefaultNickname(t, furnitureType, otherNicknames), isSelected: true };
+  function listOtherNicknames(nodeId: string): string[] {
+    return stores.setup.getState().nodeDrafts.filter(draft => draft.id !== nodeId).map(draft => draft.nickname);
+  }
+
+  function createDraft(id: string): NodeDraft {
+    const { furnitureType } = DEFAULT_NODE_SETTINGS;
+    return { id, furnitureType, nickname: createDefaultNickname(t, furnitureType, listOtherNicknames(id)), isSelected: true };
   }
 
   return {
     updateDraft(nodeId, changes) {
       const draft = stores.setup.getState().nodeDrafts.find(other => other.id === nodeId);
-      setup.saveNodeDraft({ ...draft ?? createDraft(nodeId, DEFAULT_NODE_SETTINGS.furnitureType), ...changes });
+      setup.saveNodeDraft({ ...draft ?? createDraft(nodeId), ...changes });
     },
     changeFurnitureType(draft, furnitureType) {
-      const isRenamed = furnitureType !== draft.furnitureType && isDefaultNickname(t, draft.furnitureType, draft.nickname);
-      setup.saveNodeDraft(isRenamed ? createDraft(draft.id, furnitureType) : { ...draft, furnitureType });
+      const nickname = getNicknameForType(t, draft, furnitureType, listOtherNicknames(draft.id));
+      setup.saveNodeDraft({ ...draft, furnitureType, nickname });
     },
   };
 }
