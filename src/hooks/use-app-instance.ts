@@ -50,7 +50,14 @@ export function useAppInstance(services: Services): AppInstance {
       return;
     const updateAppearance = (): void => applyAppearance(controllers, i18n);
     const { settings, system } = controllers.stores;
-    return combineCleanups([settings.subscribe(updateAppearance), system.subscribe(updateAppearance), controllers.start()]);
+    return combineCleanups([
+      settings.subscribe(updateAppearance),
+      system.subscribe(({ deviceLanguage }, previousSystem) => {
+        if (deviceLanguage !== previousSystem.deviceLanguage)
+          updateAppearance();
+      }),
+      controllers.start(),
+    ]);
   }, [controllers, i18n]);
 
   return { i18n, controllers, reloadData: () => setControllers(loadControllers(services, i18n)) };
