@@ -8,6 +8,7 @@ import { useControllers } from '@/hooks/use-controllers';
 import { MAX_NODE_COUNT } from '@/lib/furniture/model';
 import { StateIllustration } from '../illustrations/state-illustration';
 import { CountdownBar } from '../ui/countdown-bar';
+import { Icon } from '../ui/icon';
 import { Message } from '../ui/message';
 import { Text } from '../ui/text';
 import { Radar } from './radar';
@@ -38,9 +39,10 @@ export function NodeSearch({ rowCount, children }: PropsWithChildren<{ rowCount:
     <>
       {rowCount === 0 && <EmptyResult cause={gatewayStatus === 'offline' ? 'gatewayOffline' : searchState} />}
       {isLimitExceeded && (
-        <Text role="alert" weight="medium" color="warning" className="text-center">
-          {t('discovery.limitExceeded', { maxCount: MAX_NODE_COUNT })}
-        </Text>
+        <View accessible role="alert" className="flex-row items-center gap-3 rounded-button bg-warning-tint p-3">
+          <Icon name="alert" color="warning" size={24} />
+          <Text weight="medium" className="flex-1">{t('discovery.limitExceeded', { maxCount: MAX_NODE_COUNT })}</Text>
+        </View>
       )}
       {children}
       {gatewayStatus === 'connected' && status !== 'idle' && (
