@@ -65,6 +65,11 @@ export const deviceFlows: Flow[] = [
       await visitState('list-with-one-piece');
       await app.pressButton('voice.command');
       await visitState('no-phrases-yet');
+      await app.pressButton('common.cancel');
+      await app.simulate(({ fakes }) => fakes.gateway.setNodeCount(101));
+      await app.openTab('devices.addDevice');
+      await app.page.getByRole('alert').waitFor();
+      await visitState('limit-exceeded');
     },
   },
   {

@@ -11,7 +11,10 @@ export const settingsFlows: Flow[] = [
       await visitState('list');
       await app.page.getByRole('button', { name: 'GW-7F21' }).click();
       await visitState('gateway-details');
+      await app.getField('gateway.nickname').fill('');
       await app.pressButton('common.close');
+      await visitState('discard-gateway-nickname');
+      await app.pressButton('form.discard.confirm');
       for (const setting of ['theme', 'language', 'speechLanguage']) {
         await app.getRow(app.t(`settings.${setting}.title`)).click();
         await visitState(setting);
@@ -51,6 +54,8 @@ export const settingsFlows: Flow[] = [
       await app.pressButton('common.back');
       await app.getRow(app.t('settings.pinLock'), 'switch').click();
       await visitState('turn-off');
+      await app.simulate(simulator => simulator.setAppState('inactive'));
+      await visitState('privacy-cover');
     },
   },
   {

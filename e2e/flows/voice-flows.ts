@@ -100,4 +100,16 @@ export const voiceFlows: Flow[] = [
       await visitState('forget-with-pending-stop');
     },
   },
+  {
+    name: 'ignored-stop',
+    scenario: 'configured',
+    async run(app, visitState) {
+      await app.editStoredFurniture(({ nodes }) => Object.assign(nodes[0], { voiceRunSeconds: 60 }));
+      await startRun(app);
+      await app.configureFake('gateway', { ignoredStopCount: 3 });
+      await app.openControls('N1');
+      await app.waitForText('motion.sendStopAgain');
+      await visitState('control-with-toast');
+    },
+  },
 ];
